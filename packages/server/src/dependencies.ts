@@ -1,0 +1,14 @@
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { ServerConfig } from './config/serverConfig';
+import type { Clock } from './services/clock';
+import type { Mailer } from './services/mail/mailer';
+
+/** Everything that an entry point injects into the server. */
+export interface ServerDependencies {
+  config: ServerConfig;
+  pool: pg.Pool;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+}

@@ -1,0 +1,8 @@
+import type { ServerDependencies } from '../dependencies';
+import type { TaskName } from '../services/db/jobQueue';
+import { deleteExpiredCredentials } from './deleteExpiredCredentials';
+
+/** Does all the work that is due by the Clock. It is idempotent, and safe to run in several processes at once. */
+export type Task = (dependencies: ServerDependencies) => Promise<void>;
+
+export const TASKS: Record<TaskName, Task> = { deleteExpiredCredentials };

@@ -1,0 +1,38 @@
+// Runs the server until the process receives a termination signal.
+
+import { once } from 'node:events';
+import type { ServerDependencies } from './dependencies';
+import { startJobRunner } from './jobs/jobRunner';
+import { startListeners } from './listeners';
+import { assertDatabaseMigrated } from './services/db/migrations';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+function exitAfterTimeout({ logger }: ServerDependencies): void {
+  setTimeout(() => {
+    logger.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+}
+
+/** Calls `onListening` once the server accepts requests. Resolves after a graceful shutdown on SIGINT or SIGTERM. */
+export async function runServer(
+  dependencies: ServerDependencies,
+  onListening?: () => void
+): Promise<void> {
+  const { config, logger, pool } = dependencies;
+  await assertDatabaseMigrated(pool);
+  const jobRunner = await startJobRunner(dependencies);
+  const listeners = await startListeners(dependencies);
+  logger.info(
+    { host: config.HOST, port: listeners.httpPort },
+    'Server is listening'
+  );
+  onListening?.();
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  logger.info('Server is shutting down');
+  exitAfterTimeout(dependencies);
+  await Promise.all([listeners.close(), jobRunner.stop()]);
+  await pool.end();
+}

@@ -1,0 +1,56 @@
+import type pg from 'pg';
+import type { Fix } from './trackerReport';
+
+/** What the ingest transaction reads about a tracker and its bike. */
+export interface TrackerContext {
+  trackerId: string;
+  /** Null while the tracker is unpaired. */
+  bikeId: string | null;
+  isStolen: boolean;
+  /** Items dated before this belong to an earlier pairing. 0 if there was none. */
+  earliestItemMs: number;
+  latestFix: Fix | null;
+}
+
+/** Call it after lockTrackers, in a separate statement, so that its snapshot includes the previous lock holder's writes. */
+export async function listTrackerContexts(
+  client: pg.PoolClient,
+  trackerIds: string[]
+): Promise<TrackerContext[]> {
+  const { rows } = await client.query<TrackerContext>({
+    name: 'listTrackerContexts',
+    text: `SELECT trackers.id AS "trackerId",
+                  bikes.id AS "bikeId",
+                  bikes.state IS NOT DISTINCT FROM 'stolen' AS "isStolen",
+                  CASE WHEN trackers.unpaired_at IS NULL THEN 0
+                       ELSE extract(epoch FROM coalesce(bikes.paired_at, trackers.unpaired_at)) * 1000
+                  END::float8 AS "earliestItemMs",
+                  coalesce(bike_states.latest_fix, trackers.unpaired_fix) AS "latestFix"
+           FROM trackers
+           LEFT JOIN bikes ON bikes.tracker_id = trackers.id AND bikes.state <> 'unpaired'
+           LEFT JOIN bike_states ON bike_states.bike_id = bikes.id
+           WHERE trackers.id = ANY($1)`,
+    values: [trackerIds],
+  });
+  return rows;
+}
+
+/** Writes each context to its bike's state, or to its tracker if that is unpaired. */
+export async function saveTrackerContexts(
+  client: pg.PoolClient,
+  contexts: TrackerContext[],
+  reportedAt: Date
+): Promise<void> {
+  await client.query({
+    name: 'saveTrackerContexts',
+    text: `WITH contexts AS (
+             SELECT * FROM json_to_recordset($1) AS context("trackerId" uuid, "bikeId" uuid, "latestFix" jsonb)
+           ), unpaired_trackers AS (
+             UPDATE trackers SET unpaired_fix = "latestFix", unpaired_report_at = $2
+             FROM contexts WHERE trackers.id = "trackerId" AND "bikeId" IS NULL
+           )
+           UPDATE bike_states SET latest_fix = "latestFix", last_report_at = $2
+           FROM contexts WHERE bike_states.bike_id = "bikeId"`,
+    values: [JSON.stringify(contexts), reportedAt],
+  });
+}
