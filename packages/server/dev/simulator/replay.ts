@@ -50,7 +50,7 @@ export async function replayPositions(
     [REPLAY_FRAME_NUMBER_PREFIX]
   );
   const tracker = createDevTracker(
-    `${REPLAY_FRAME_NUMBER_PREFIX}${Date.now()}`,
+    `${REPLAY_FRAME_NUMBER_PREFIX}${Date.now().toString(36)}`,
     'REPLAY'
   );
   const bike = await pairTestBike(dependencies, tracker, 'Replay bike');

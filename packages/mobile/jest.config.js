@@ -1,0 +1,34 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@notifee',
+  'gifted-charts-core',
+  'lucide-react-native',
+  'react-freeze',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: '<rootDir>/test/setup/resolver.js',
+    testMatch: ['**/*.test.{ts,tsx}'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/environment.ts'],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/setup/startServer.js',
+  globalTeardown: '<rootDir>/test/setup/stopServer.js',
+  testTimeout: 120_000,
+};

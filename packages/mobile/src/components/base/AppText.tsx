@@ -1,0 +1,38 @@
+// Text in one of the theme's type styles and colours.
+
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useAppTheme } from '../../context/AppThemeContext';
+import type { ColorName } from '../../theme/colors';
+import { type TextVariant, typography } from '../../theme/tokens';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

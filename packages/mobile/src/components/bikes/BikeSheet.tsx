@@ -1,0 +1,40 @@
+// The home map's sheet.
+
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme/tokens';
+import { MapSheet } from '../map/MapSheet';
+import { BikeStatus } from './BikeStatus';
+
+interface BikeSheetProps {
+  collapsedHeight: number;
+  onSummaryLayout(event: LayoutChangeEvent): void;
+}
+
+export function BikeSheet({
+  collapsedHeight,
+  onSummaryLayout,
+}: BikeSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <MapSheet collapsedHeight={collapsedHeight}>
+      <BottomSheetScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        <View onLayout={onSummaryLayout} style={styles.column}>
+          <BikeStatus />
+        </View>
+      </BottomSheetScrollView>
+    </MapSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  column: { gap: spacing.lg },
+});

@@ -1,0 +1,2 @@
+export const APP_URL_PREFIX = 'spokewatch://';
+export const PAIRING_PATH = 'pair';

@@ -1,0 +1,44 @@
+import type { Bike, PairBikeRequest } from '@spokewatch/shared';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAppServices } from '../context/AppServicesContext';
+import { fetchBikes, pairBike } from '../services/bikes';
+import { usePreference } from './usePreference';
+import { useSession } from './useSession';
+
+export const BIKES_QUERY_KEY = ['bikes'];
+
+export function useBikes(): UseQueryResult<Bike[]> {
+  const { apiClient } = useAppServices();
+  const { token } = useSession();
+  return useQuery({
+    queryKey: BIKES_QUERY_KEY,
+    queryFn: () => fetchBikes(apiClient),
+    enabled: token !== null,
+  });
+}
+
+/** Pairs a bike and selects it. */
+export function usePairBike(): UseMutationResult<Bike, Error, PairBikeRequest> {
+  const { apiClient } = useAppServices();
+  const queryClient = useQueryClient();
+  const [, setSelectedBikeId] = usePreference('selectedBikeId');
+  return useMutation({
+    mutationFn: request => pairBike(apiClient, request),
+    onSuccess(bike) {
+      queryClient.setQueryData<Bike[]>(BIKES_QUERY_KEY, (bikes = []) => [
+        ...bikes.filter(({ id }) => id !== bike.id),
+        bike,
+      ]);
+      setSelectedBikeId(bike.id);
+    },
+    // Also after an error: a request that timed out may have paired the bike.
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: BIKES_QUERY_KEY }),
+  });
+}

@@ -1,0 +1,33 @@
+import type { UpdateUserRequest, User } from '@spokewatch/shared';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAppServices } from '../context/AppServicesContext';
+import { fetchUser, updateUser } from '../services/users';
+
+const USER_QUERY_KEY = ['user'];
+
+export function useUser(): UseQueryResult<User> {
+  const { apiClient } = useAppServices();
+  return useQuery({
+    queryKey: USER_QUERY_KEY,
+    queryFn: () => fetchUser(apiClient),
+  });
+}
+
+export function useUpdateUser(): UseMutationResult<
+  User,
+  Error,
+  UpdateUserRequest
+> {
+  const { apiClient } = useAppServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: changes => updateUser(apiClient, changes),
+    onSuccess: user => queryClient.setQueryData(USER_QUERY_KEY, user),
+  });
+}

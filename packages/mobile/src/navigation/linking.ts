@@ -1,0 +1,11 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { APP_URL_PREFIX, PAIRING_PATH } from '../config/links';
+import type { RootStackParams } from './types';
+
+export const LINKING_OPTIONS: LinkingOptions<RootStackParams> = {
+  prefixes: [APP_URL_PREFIX],
+  config: {
+    initialRouteName: 'Home',
+    screens: { PairBike: PAIRING_PATH },
+  },
+};

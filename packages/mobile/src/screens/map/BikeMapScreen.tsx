@@ -1,0 +1,46 @@
+// The selected bike on a full-screen map, under floating buttons and a sheet.
+
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BikeSheet } from '../../components/bikes/BikeSheet';
+import { LiveBikeMarker } from '../../components/map/LiveBikeMarker';
+import { MapControls } from '../../components/map/MapControls';
+import { useAppDependencies } from '../../context/AppDependenciesContext';
+import { useSelectedBike } from '../../context/SelectedBikeContext';
+import { useBikeCamera } from '../../hooks/useBikeCamera';
+import { useCollapsedSheetHeight } from '../../hooks/useCollapsedSheetHeight';
+
+const ESTIMATED_SUMMARY_HEIGHT = 162;
+
+export function BikeMapScreen(): ReactElement {
+  const { MapView } = useAppDependencies().map;
+  const insets = useSafeAreaInsets();
+  const bike = useSelectedBike();
+  const camera = useBikeCamera(bike.id);
+  const { collapsedHeight, measureSummary } = useCollapsedSheetHeight(
+    ESTIMATED_SUMMARY_HEIGHT
+  );
+
+  return (
+    <>
+      <MapView
+        ref={camera.mapRef}
+        accessibilityLabel="Map"
+        initialRegion={camera.initialRegion}
+        paddingTop={insets.top}
+        paddingBottom={collapsedHeight}
+        onUserGesture={camera.stopFollowing}
+      >
+        <LiveBikeMarker bike={bike} onMove={camera.followBike} />
+      </MapView>
+      <MapControls
+        sheetHeight={collapsedHeight}
+        onRecenter={camera.recenterMap}
+      />
+      <BikeSheet
+        collapsedHeight={collapsedHeight}
+        onSummaryLayout={measureSummary}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  type Bike,
+  BikeListSchema,
+  BikeSchema,
+  type LatestPosition,
+  LatestPositionSchema,
+  type PairBikeRequest,
+} from '@spokewatch/shared';
+import type { ApiClient } from './apiClient';
+
+export async function fetchBikes(apiClient: ApiClient): Promise<Bike[]> {
+  const { items } = await apiClient.sendRequest({
+    method: 'GET',
+    path: '/bikes',
+    responseSchema: BikeListSchema,
+  });
+  return items;
+}
+
+export function pairBike(
+  apiClient: ApiClient,
+  body: PairBikeRequest
+): Promise<Bike> {
+  return apiClient.sendRequest({
+    method: 'POST',
+    path: '/bikes/pair',
+    body,
+    responseSchema: BikeSchema,
+  });
+}
+
+export function fetchLatestPosition(
+  apiClient: ApiClient,
+  bikeId: string
+): Promise<LatestPosition> {
+  return apiClient.sendRequest({
+    method: 'GET',
+    path: `/bikes/${bikeId}/positions/latest`,
+    responseSchema: LatestPositionSchema,
+  });
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { createFakeMap } from './fakeMap';
+
+function createFakeCacheStorage() {
+  const values = new Map();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async key => void values.delete(key),
+    getAllText: () => [...values.values()].join(),
+  };
+}
+
+function createFakeTokenStorage() {
+  let storedToken = null;
+  return {
+    readToken: async () => storedToken,
+    async writeToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
+
+export function createFakeDependencies(network) {
+  return {
+    apiBaseUrl: network.url,
+    networkStatus: network.status,
+    getDeviceId: async () => network.url,
+    tokenStorage: createFakeTokenStorage(),
+    cacheStorage: createFakeCacheStorage(),
+    systemUi: {
+      confirmAction: jest.fn(async () => true),
+      shareText: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+      setAppearance: jest.fn(),
+    },
+    map: createFakeMap(),
+    QrScanner: props => <View testID="qrScanner" {...props} />,
+  };
+}
