@@ -31,7 +31,8 @@ CREATE UNIQUE INDEX bikes_paired_tracker_index ON bikes (tracker_id) WHERE state
 CREATE TABLE bike_states (
   bike_id uuid PRIMARY KEY REFERENCES bikes ON DELETE CASCADE,
   last_report_at timestamptz,
-  latest_fix jsonb
+  latest_fix jsonb,
+  detection_state jsonb
 ) WITH (fillfactor = 50);
 
 CREATE TABLE positions (

@@ -9,15 +9,39 @@ import {
   rejectUnknownRoute,
 } from './middleware/errorHandler';
 import { parseJsonBody } from './middleware/jsonBody';
+import { createAlertRouter } from './routes/alerts';
 import { createAuthRouter } from './routes/auth';
 import { createBikeRouter } from './routes/bikes';
+import { createCaseRouter } from './routes/cases';
+import { createDealerRouter } from './routes/dealers';
+import { createGeofenceRouter } from './routes/geofences';
 import { createHealthRouter } from './routes/health';
+import { createPartnerRouter } from './routes/partner';
+import { createPaymentReturnRouter } from './routes/paymentReturn';
+import { createPolicyRouter } from './routes/policies';
+import { createRideRouter } from './routes/rides';
+import { createSharedViewRouter } from './routes/sharedView';
+import { createShareRouter } from './routes/shares';
+import { createStatisticsRouter } from './routes/statistics';
 import { createTrackerReportRouter } from './routes/trackerReports';
 import { createUserRouter } from './routes/users';
 import type { ReportIngestor } from './services/tracking/reportIngestor';
 
 const MAX_BODY_SIZE = '100kb';
-const OWNER_PATH_PREFIXES = ['/auth/sign-out', '/me', '/bikes'];
+const OWNER_PATH_PREFIXES = [
+  '/auth/sign-out',
+  '/me',
+  '/bikes',
+  '/geofences',
+  '/alerts',
+  '/rides',
+  '/stats',
+  '/shares',
+  '/plans',
+  '/policies',
+  '/cases',
+  '/dealers',
+];
 
 export function createExpressApp(
   dependencies: ServerDependencies,
@@ -40,6 +64,17 @@ export function createExpressApp(
   app.use(createAuthRouter(dependencies));
   app.use(createUserRouter(dependencies));
   app.use(createBikeRouter(dependencies));
+  app.use(createGeofenceRouter(dependencies));
+  app.use(createAlertRouter(dependencies));
+  app.use(createRideRouter(dependencies));
+  app.use(createStatisticsRouter(dependencies));
+  app.use(createShareRouter(dependencies));
+  app.use(createSharedViewRouter(dependencies));
+  app.use(createPolicyRouter(dependencies));
+  app.use(createPaymentReturnRouter(dependencies));
+  app.use(createCaseRouter(dependencies));
+  app.use(createPartnerRouter(dependencies));
+  app.use(createDealerRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

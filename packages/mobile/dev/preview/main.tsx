@@ -5,10 +5,13 @@ import { App } from '../../App';
 import type { AppDependencies } from '../../src/dependencies/appDependencies';
 import {
   browserCacheStorage,
+  browserGeolocation,
   browserNetworkStatus,
   browserSystemUi,
   browserTokenStorage,
 } from './fakes/browserServices';
+import { PreviewBarChart } from './fakes/PreviewBarChart';
+import { PreviewGradient } from './fakes/PreviewGradient';
 import { previewMap } from './fakes/previewMap';
 import { PreviewQrScanner } from './fakes/PreviewQrScanner';
 
@@ -18,9 +21,12 @@ const dependencies: AppDependencies = {
   tokenStorage: browserTokenStorage,
   cacheStorage: browserCacheStorage,
   networkStatus: browserNetworkStatus,
+  geolocation: browserGeolocation,
   systemUi: browserSystemUi,
   map: previewMap,
   QrScanner: PreviewQrScanner,
+  BarChart: PreviewBarChart,
+  Gradient: PreviewGradient,
 };
 
 createRoot(document.getElementById('root') as HTMLElement).render(

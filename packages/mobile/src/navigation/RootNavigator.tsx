@@ -9,12 +9,26 @@ import { SelectedBikeContext } from '../context/SelectedBikeContext';
 import { useBikes } from '../hooks/useBikes';
 import { usePreference } from '../hooks/usePreference';
 import { useSession } from '../hooks/useSession';
+import { AlertDetailScreen } from '../screens/alerts/AlertDetailScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { PasscodeScreen } from '../screens/auth/PasscodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PairBikeScreen } from '../screens/bikes/PairBikeScreen';
 import { SelectBikeScreen } from '../screens/bikes/SelectBikeScreen';
+import { AssistanceScreen } from '../screens/cases/AssistanceScreen';
+import { ReportStolenScreen } from '../screens/cases/ReportStolenScreen';
+import { DealersScreen } from '../screens/dealers/DealersScreen';
+import { GeofenceEditorScreen } from '../screens/geofences/GeofenceEditorScreen';
+import { GeofencesScreen } from '../screens/geofences/GeofencesScreen';
+import { InsuranceScreen } from '../screens/insurance/InsuranceScreen';
 import { HomeScreen } from '../screens/map/HomeScreen';
+import { EditWeightScreen } from '../screens/profile/EditWeightScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { RenameBikeScreen } from '../screens/profile/RenameBikeScreen';
+import { RideDetailScreen } from '../screens/rides/RideDetailScreen';
+import { RidesScreen } from '../screens/rides/RidesScreen';
+import { StatisticsScreen } from '../screens/rides/StatisticsScreen';
+import { ShareLocationScreen } from '../screens/shares/ShareLocationScreen';
 import type { RootStackParams } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -63,6 +77,23 @@ export function RootNavigator(): ReactElement {
               options={{ title: 'Pair a bike' }}
             />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Rides" component={RidesScreen} />
+            <Stack.Screen
+              name="RideDetail"
+              component={RideDetailScreen}
+              options={{ title: 'Ride' }}
+            />
+            <Stack.Screen name="Statistics" component={StatisticsScreen} />
+            <Stack.Screen
+              name="AlertDetail"
+              component={AlertDetailScreen}
+              options={{ title: 'Alert' }}
+            />
+            <Stack.Screen
+              name="EditWeight"
+              component={EditWeightScreen}
+              options={{ title: 'Weight' }}
+            />
           </Stack.Group>
         )}
         {isSignedIn && selectedBike && (
@@ -72,6 +103,31 @@ export function RootNavigator(): ReactElement {
               component={SelectBikeScreen}
               options={{ title: 'Your bikes' }}
             />
+            <Stack.Screen
+              name="RenameBike"
+              component={RenameBikeScreen}
+              options={{ title: 'Rename bike' }}
+            />
+            <Stack.Screen
+              name="ShareLocation"
+              component={ShareLocationScreen}
+              options={{ title: 'Share location' }}
+            />
+            <Stack.Screen name="Geofences" component={GeofencesScreen} />
+            <Stack.Screen
+              name="GeofenceEditor"
+              component={GeofenceEditorScreen}
+              options={{ title: 'Area' }}
+            />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="Insurance" component={InsuranceScreen} />
+            <Stack.Screen
+              name="ReportStolen"
+              component={ReportStolenScreen}
+              options={{ title: 'Report stolen' }}
+            />
+            <Stack.Screen name="Assistance" component={AssistanceScreen} />
+            <Stack.Screen name="Dealers" component={DealersScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

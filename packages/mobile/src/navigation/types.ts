@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Alert, Geofence } from '@spokewatch/shared';
 import type { PairingCodes } from '../helpers/pairingLink';
 
 export type RootStackParams = {
@@ -8,6 +9,20 @@ export type RootStackParams = {
   PairBike: Partial<PairingCodes> | undefined;
   SelectBike: undefined;
   Profile: undefined;
+  Rides: undefined;
+  RideDetail: { rideId: string };
+  Statistics: undefined;
+  AlertDetail: { alert: Alert };
+  EditWeight: undefined;
+  RenameBike: undefined;
+  ShareLocation: undefined;
+  Geofences: undefined;
+  GeofenceEditor: { geofence?: Geofence };
+  Alerts: undefined;
+  Insurance: undefined;
+  ReportStolen: undefined;
+  Assistance: undefined;
+  Dealers: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> =

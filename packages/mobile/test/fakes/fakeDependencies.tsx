@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ORIGIN } from '../support/server';
 import { createFakeMap } from './fakeMap';
 
 function createFakeCacheStorage() {
@@ -31,6 +32,12 @@ export function createFakeDependencies(network) {
     getDeviceId: async () => network.url,
     tokenStorage: createFakeTokenStorage(),
     cacheStorage: createFakeCacheStorage(),
+    geolocation: {
+      getCurrentLocation: jest.fn(async () => ({
+        status: 'available',
+        location: ORIGIN,
+      })),
+    },
     systemUi: {
       confirmAction: jest.fn(async () => true),
       shareText: jest.fn(async () => {}),
@@ -39,6 +46,8 @@ export function createFakeDependencies(network) {
       setAppearance: jest.fn(),
     },
     map: createFakeMap(),
+    BarChart: props => <View testID="barChart" {...props} />,
+    Gradient: () => null,
     QrScanner: props => <View testID="qrScanner" {...props} />,
   };
 }

@@ -1,6 +1,9 @@
 import type { Bike } from '@spokewatch/shared';
 import type { ServerDependencies } from '../../src/dependencies';
 import { pairBike } from '../../src/services/bikes/pairing';
+import { seedDealers } from './seedDealers';
+import { seedGeofences } from './seedGeofences';
+import { seedRides } from './seedRides';
 import {
   type DevTracker,
   importDevTracker,
@@ -31,7 +34,18 @@ export async function seedDatabase(
     return;
   }
   console.log('Seeding the development database');
-  await pairTestBike(dependencies, RIDING_TRACKER, 'Blue bike');
-  await pairTestBike(dependencies, PARKED_TRACKER, 'Cargo bike');
+  const ridingBike = await pairTestBike(
+    dependencies,
+    RIDING_TRACKER,
+    'Blue bike'
+  );
+  const parkedBike = await pairTestBike(
+    dependencies,
+    PARKED_TRACKER,
+    'Cargo bike'
+  );
   await importDevTracker(dependencies, UNPAIRED_TRACKER);
+  await seedRides(dependencies, ridingBike);
+  await seedGeofences(dependencies, ridingBike, parkedBike);
+  await seedDealers(dependencies);
 }

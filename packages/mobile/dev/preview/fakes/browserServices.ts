@@ -1,3 +1,4 @@
+import type { PhoneGeolocation } from '../../../src/dependencies/geolocation';
 import type {
   KeyValueStorage,
   TokenStorage,
@@ -42,4 +43,23 @@ export const browserSystemUi: SystemUi = {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;
   },
+};
+
+export const browserGeolocation: PhoneGeolocation = {
+  getCurrentLocation: () =>
+    new Promise(resolve =>
+      navigator.geolocation.getCurrentPosition(
+        ({ coords }) =>
+          resolve({
+            status: 'available',
+            location: { lat: coords.latitude, lon: coords.longitude },
+          }),
+        error =>
+          resolve({
+            status:
+              error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable',
+          }),
+        { timeout: 10_000, maximumAge: 60_000 }
+      )
+    ),
 };

@@ -5,8 +5,13 @@ import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
+import { MovementAlertControls } from '../alerts/MovementAlertControls';
 import { MapSheet } from '../map/MapSheet';
+import { LastRideCard } from '../rides/LastRideCard';
+import { BikeActions } from './BikeActions';
+import { BikeMenu } from './BikeMenu';
 import { BikeStatus } from './BikeStatus';
+import { StolenBikeNotice } from './StolenBikeNotice';
 
 interface BikeSheetProps {
   collapsedHeight: number;
@@ -28,6 +33,13 @@ export function BikeSheet({
       >
         <View onLayout={onSummaryLayout} style={styles.column}>
           <BikeStatus />
+          <StolenBikeNotice />
+          <BikeActions />
+        </View>
+        <View style={styles.column}>
+          <MovementAlertControls />
+          <LastRideCard />
+          <BikeMenu />
         </View>
       </BottomSheetScrollView>
     </MapSheet>
@@ -35,6 +47,6 @@ export function BikeSheet({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.xxl, paddingHorizontal: spacing.lg },
   column: { gap: spacing.lg },
 });

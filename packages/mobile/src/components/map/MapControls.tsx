@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
+import { AlertsButton } from '../alerts/AlertsButton';
 import { FloatingButton } from '../base/FloatingButton';
 import { OfflineBanner } from '../base/OfflineBanner';
 import { RecenterButton } from './RecenterButton';
@@ -27,6 +28,7 @@ export function MapControls({
         <View style={styles.banner}>
           <OfflineBanner isFloating />
         </View>
+        <AlertsButton />
         <FloatingButton
           icon={UserRound}
           label="Profile"

@@ -1,6 +1,8 @@
 // Home for an owner with no bike.
 
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Route from 'lucide-react-native/icons/route';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/base/ListRow';
@@ -21,6 +23,16 @@ export function PairFirstBikeScreen(): ReactElement {
       <PairBikeForm />
       <Section title="Your account">
         <RowGroup>
+          <ListRow
+            icon={Route}
+            title="Rides"
+            onPress={() => navigation.navigate('Rides')}
+          />
+          <ListRow
+            icon={ChartColumn}
+            title="Statistics"
+            onPress={() => navigation.navigate('Statistics')}
+          />
           <ListRow
             icon={UserRound}
             title="Profile"

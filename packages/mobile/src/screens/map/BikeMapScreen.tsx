@@ -3,6 +3,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BikeSheet } from '../../components/bikes/BikeSheet';
+import { GeofenceOutlines } from '../../components/geofences/GeofenceOutlines';
 import { LiveBikeMarker } from '../../components/map/LiveBikeMarker';
 import { MapControls } from '../../components/map/MapControls';
 import { useAppDependencies } from '../../context/AppDependenciesContext';
@@ -31,6 +32,7 @@ export function BikeMapScreen(): ReactElement {
         paddingBottom={collapsedHeight}
         onUserGesture={camera.stopFollowing}
       >
+        <GeofenceOutlines />
         <LiveBikeMarker bike={bike} onMove={camera.followBike} />
       </MapView>
       <MapControls

@@ -1,6 +1,12 @@
 import type { Queryable } from './pool';
 
-export type TaskName = 'deleteExpiredCredentials';
+export type TaskName =
+  | 'deleteExpiredCredentials'
+  | 'deliverWebhooks'
+  | 'sendAlertEmails'
+  | 'sendCaseEmails'
+  | 'settlePayments'
+  | 'updateRides';
 
 /**
  * Runs a task in `delayMs`, and not before the commit, ahead of its next

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { DetectionState } from '../detection/detectionState';
 import type { Fix } from './trackerReport';
 
 /** What the ingest transaction reads about a tracker and its bike. */
@@ -10,6 +11,8 @@ export interface TrackerContext {
   /** Items dated before this belong to an earlier pairing. 0 if there was none. */
   earliestItemMs: number;
   latestFix: Fix | null;
+  /** Null until the bike's first report. */
+  detectionState: DetectionState | null;
 }
 
 /** Call it after lockTrackers, in a separate statement, so that its snapshot includes the previous lock holder's writes. */
@@ -25,7 +28,8 @@ export async function listTrackerContexts(
                   CASE WHEN trackers.unpaired_at IS NULL THEN 0
                        ELSE extract(epoch FROM coalesce(bikes.paired_at, trackers.unpaired_at)) * 1000
                   END::float8 AS "earliestItemMs",
-                  coalesce(bike_states.latest_fix, trackers.unpaired_fix) AS "latestFix"
+                  coalesce(bike_states.latest_fix, trackers.unpaired_fix) AS "latestFix",
+                  bike_states.detection_state AS "detectionState"
            FROM trackers
            LEFT JOIN bikes ON bikes.tracker_id = trackers.id AND bikes.state <> 'unpaired'
            LEFT JOIN bike_states ON bike_states.bike_id = bikes.id
@@ -44,12 +48,14 @@ export async function saveTrackerContexts(
   await client.query({
     name: 'saveTrackerContexts',
     text: `WITH contexts AS (
-             SELECT * FROM json_to_recordset($1) AS context("trackerId" uuid, "bikeId" uuid, "latestFix" jsonb)
+             SELECT * FROM json_to_recordset($1) AS context(
+               "trackerId" uuid, "bikeId" uuid, "latestFix" jsonb, "detectionState" jsonb)
            ), unpaired_trackers AS (
              UPDATE trackers SET unpaired_fix = "latestFix", unpaired_report_at = $2
              FROM contexts WHERE trackers.id = "trackerId" AND "bikeId" IS NULL
            )
-           UPDATE bike_states SET latest_fix = "latestFix", last_report_at = $2
+           UPDATE bike_states
+           SET latest_fix = "latestFix", detection_state = "detectionState", last_report_at = $2
            FROM contexts WHERE bike_states.bike_id = "bikeId"`,
     values: [JSON.stringify(contexts), reportedAt],
   });

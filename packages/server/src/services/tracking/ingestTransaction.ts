@@ -4,10 +4,15 @@ import type { TrackerReportResponse } from '@spokewatch/shared';
 import type { ServerDependencies } from '../../dependencies';
 import { runInTransaction } from '../db/transaction';
 import { createNotFoundError } from '../errors';
+import { reduceRideActivity } from '../rides/rideActivity';
+import {
+  type IngestedFixes,
+  scheduleRideUpdates,
+} from '../rides/rideScheduling';
 import { lockTrackers } from '../trackers/trackerQueries';
 import { listTrackerContexts, saveTrackerContexts } from './ingestQueries';
 import { advanceLatestFix } from './latestPosition';
-import { type BikeFixes, insertPositions } from './positionQueries';
+import { insertPositions } from './positionQueries';
 import { getReportingIntervals } from './reportingIntervals';
 import { removeItemsBefore, type TrackerReport } from './trackerReport';
 
@@ -42,7 +47,7 @@ export function commitReports(
     );
 
     const responses: TrackerReportResponse[] = [];
-    const bikeFixes: BikeFixes[] = [];
+    const bikeFixes: IngestedFixes[] = [];
     for (const submission of submissions) {
       const context = contextByTrackerId.get(submission.trackerId);
       if (!context) {
@@ -52,18 +57,37 @@ export function commitReports(
         submission.report,
         context.earliestItemMs
       );
+      if (context.bikeId !== null) {
+        const previousLatestFixMs = context.latestFix?.timestampMs ?? 0;
+        const previousRideActivity = context.detectionState
+          ? context.detectionState.rideActivity
+          : context.latestFix &&
+            reduceRideActivity(null, context.latestFix).state;
+        bikeFixes.push({
+          bikeId: context.bikeId,
+          fixes: report.fixes,
+          previousLatestFixMs,
+          previousRideActivity,
+        });
+        context.detectionState = {
+          rideActivity: report.fixes
+            .filter(fix => fix.timestampMs > previousLatestFixMs)
+            .reduce(
+              (state, fix) => reduceRideActivity(state, fix).state,
+              previousRideActivity
+            ),
+        };
+      }
       context.latestFix = report.fixes.reduce(
         advanceLatestFix,
         context.latestFix
       );
-      if (context.bikeId !== null) {
-        bikeFixes.push({ bikeId: context.bikeId, fixes: report.fixes });
-      }
       responses.push(createResponse(report, context.isStolen));
     }
 
     await insertPositions(client, bikeFixes);
     await saveTrackerContexts(client, contexts, clock.getCurrentTime());
+    await scheduleRideUpdates(client, bikeFixes, clock.getCurrentTime());
     return responses;
   });
 }

@@ -1,0 +1,3 @@
+export function PreviewBarChart(): null {
+  return null;
+}

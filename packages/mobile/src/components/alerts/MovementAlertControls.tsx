@@ -1,0 +1,3 @@
+export function MovementAlertControls(): null {
+  return null;
+}

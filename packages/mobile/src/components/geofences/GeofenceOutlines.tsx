@@ -1,0 +1,3 @@
+export function GeofenceOutlines(): null {
+  return null;
+}

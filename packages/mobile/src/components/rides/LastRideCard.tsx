@@ -1,0 +1,3 @@
+export function LastRideCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface BarChartProps {
+  bars: { value: number; label: string }[];
+}

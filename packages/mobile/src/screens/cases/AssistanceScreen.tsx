@@ -1,0 +1,3 @@
+export function AssistanceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportStolenScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DealersScreen(): null {
+  return null;
+}

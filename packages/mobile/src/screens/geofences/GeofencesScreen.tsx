@@ -1,0 +1,3 @@
+export function GeofencesScreen(): null {
+  return null;
+}

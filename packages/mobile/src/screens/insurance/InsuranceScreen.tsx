@@ -1,0 +1,3 @@
+export function InsuranceScreen(): null {
+  return null;
+}

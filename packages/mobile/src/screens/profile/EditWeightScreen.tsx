@@ -1,0 +1,3 @@
+export function EditWeightScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RenameBikeScreen(): null {
+  return null;
+}

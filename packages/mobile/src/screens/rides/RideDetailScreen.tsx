@@ -1,0 +1,3 @@
+export function RideDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ServerDependencies } from '../../src/dependencies';
+
+export async function seedDealers(
+  _dependencies: ServerDependencies
+): Promise<void> {}

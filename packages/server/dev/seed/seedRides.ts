@@ -1,0 +1,7 @@
+import type { Bike } from '@spokewatch/shared';
+import type { ServerDependencies } from '../../src/dependencies';
+
+export async function seedRides(
+  _dependencies: ServerDependencies,
+  _ridingBike: Bike
+): Promise<void> {}

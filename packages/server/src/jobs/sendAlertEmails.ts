@@ -1,0 +1,5 @@
+import type { ServerDependencies } from '../dependencies';
+
+export async function sendAlertEmails(
+  _dependencies: ServerDependencies
+): Promise<void> {}
