@@ -10,6 +10,8 @@ import {
 export const RideSchema = v.object({
   id: IdSchema,
   bikeId: IdSchema,
+  /** Also present for an unpaired bike, which GET /bikes does not list. */
+  bikeNickname: v.string(),
   start: TimestampSchema,
   end: TimestampSchema,
   distanceKm: v.number(),

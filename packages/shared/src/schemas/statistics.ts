@@ -6,7 +6,9 @@ export type StatisticsPeriod = (typeof STATISTICS_PERIODS)[number];
 
 export const StatisticsQuerySchema = v.object({
   period: v.picklist(STATISTICS_PERIODS),
-  date: v.optional(DateSchema),
+  date: v.optional(
+    v.pipe(DateSchema, v.minValue('1970-01-01'), v.maxValue('2999-12-31'))
+  ),
   timeZone: v.optional(v.pipe(v.string(), v.maxLength(100)), 'UTC'),
   ...BikeFilterQuerySchema.entries,
 });

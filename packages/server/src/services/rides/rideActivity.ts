@@ -8,6 +8,9 @@ export const MIN_RIDING_SPEED_KMH = 3;
 export const RIDE_START_DURATION_MS = MINUTE_MS;
 export const RIDE_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
+/** The fields of a fix from which rides are computed. */
+export type RideFix = Omit<Fix, 'batteryPct' | 'accuracyM'>;
+
 /** From the first riding fix of a run to its most recent one. */
 export interface RideInterval {
   startMs: number;
@@ -26,7 +29,7 @@ export interface RideActivityResult {
 }
 
 /** A locked bike that is shaken reports `moving` with no speed, which is not riding. */
-export function isRidingFix(fix: Fix): boolean {
+export function isRidingFix(fix: RideFix): boolean {
   return fix.moving && fix.speedKmh >= MIN_RIDING_SPEED_KMH;
 }
 
@@ -36,13 +39,18 @@ export function isRideActive(state: RideActivity): boolean {
   );
 }
 
+/** Returns the time from which a riding fix no longer extends `run`. */
+export function getIdleDeadlineMs(run: RideInterval): number {
+  return run.endMs + RIDE_IDLE_TIMEOUT_MS;
+}
+
 /** `fix` must be newer than every fix that `state` has seen. */
 export function reduceRideActivity(
   state: RideActivity,
-  fix: Fix
+  fix: RideFix
 ): RideActivityResult {
   const hasTimedOut =
-    state !== null && fix.timestampMs - state.endMs >= RIDE_IDLE_TIMEOUT_MS;
+    state !== null && fix.timestampMs >= getIdleDeadlineMs(state);
   const endedRide = hasTimedOut && isRideActive(state) ? state : null;
   const run = hasTimedOut ? null : state;
 
