@@ -8,6 +8,7 @@ import { closeHttpServer, listenOnPort } from '../src/services/network';
 import type { ServerConfig } from '../src/config/serverConfig';
 import { FAKE_SERVICES_PORT } from './devConfig';
 import { createDevDependencies } from './devDependencies';
+import { createCheckoutRouter } from './fakeServices/checkout';
 import { createTileRouter } from './fakeServices/tiles';
 import { TEST_OWNER_EMAIL, UNPAIRED_TRACKER } from './seed/testAccount';
 import { startSimulatedTrackers } from './simulator/simulatedTrackers';
@@ -18,14 +19,17 @@ API            ${config.PUBLIC_BASE_URL}
 Preview        http://localhost:${process.env.PREVIEW_PORT || 5173}
 Test login     ${TEST_OWNER_EMAIL} (each passcode is printed here)
 Unpaired bike  frame number ${UNPAIRED_TRACKER.frameNumber}, tracker code ${UNPAIRED_TRACKER.trackerCode}
+Partner key    ${config.PARTNER_API_KEY}
 `);
 }
 
 await runCommand(async () => {
   const dependencies = createDevDependencies();
-  const { config, pool } = dependencies;
+  const { config, pool, paymentGateway } = dependencies;
 
-  const fakeServices = createServer(express().use(createTileRouter()));
+  const fakeServices = createServer(
+    express().use(createTileRouter(), createCheckoutRouter(paymentGateway))
+  );
   await listenOnPort(fakeServices, FAKE_SERVICES_PORT, config.HOST);
 
   const simulation = new AbortController();

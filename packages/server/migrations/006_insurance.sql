@@ -27,9 +27,8 @@ CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   policy_id uuid NOT NULL REFERENCES policies ON DELETE CASCADE,
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'succeeded', 'failed')),
-  -- Both are null until the card processor has answered.
+  -- Null until the card processor has answered.
   gateway_payment_id text,
-  checkout_url text,
   -- When the settlePayments task last claimed the payment.
   polled_at timestamptz,
   created_at timestamptz NOT NULL
@@ -64,6 +63,8 @@ CREATE INDEX cases_bike_index ON cases (bike_id);
 CREATE UNIQUE INDEX cases_open_kind_index ON cases (bike_id, kind) WHERE status <> 'closed';
 CREATE INDEX cases_page_index ON cases (created_at, id);
 CREATE INDEX cases_status_page_index ON cases (status, created_at, id);
+-- Finds the stolen cases of every pairing of a tracker.
+CREATE INDEX bikes_tracker_index ON bikes (tracker_id);
 
 -- Outbox of the owner's status emails. A row is deleted once the mail server has accepted it.
 CREATE TABLE case_emails (

@@ -7,6 +7,7 @@ import { systemClock } from './services/clock';
 import { createPool } from './services/db/pool';
 import { createLogger } from './services/logger';
 import { createSmtpMailer } from './services/mail/mailer';
+import { createHttpPaymentGateway } from './services/payments/httpPaymentGateway';
 
 await runCommand(async () => {
   const config = parseServerConfig(process.env);
@@ -16,6 +17,10 @@ await runCommand(async () => {
     logger,
     pool: createPool(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    paymentGateway: createHttpPaymentGateway(
+      config.PAYMENT_GATEWAY_URL,
+      config.PAYMENT_GATEWAY_KEY
+    ),
     clock: systemClock,
   });
 });

@@ -5,6 +5,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import express from 'express';
+import { createCheckoutRouter } from '../dev/fakeServices/checkout';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -21,6 +22,7 @@ import { createLogger } from '../src/services/logger';
 import { createSmtpMailer } from '../src/services/mail/mailer';
 import { listenOnPort } from '../src/services/network';
 import { importTestTracker, insertTestSession } from './factories';
+import { FakePaymentGateway } from './FakePaymentGateway';
 import { startSmtpServer } from './smtpServer';
 import { TEST_SETTINGS } from './testSettings';
 
@@ -58,9 +60,11 @@ await runCommand(async () => {
     logger,
     pool: createPool(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(smtpServer.url, config.MAIL_FROM),
+    paymentGateway: new FakePaymentGateway(controlUrl),
     clock: systemClock,
   };
   controlApp.use(createControlRouter(dependencies, smtpServer));
+  controlApp.use(createCheckoutRouter(dependencies.paymentGateway));
 
   const jobRunner = await startJobRunner(dependencies);
   const listeners = await startListeners(dependencies);

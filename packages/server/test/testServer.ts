@@ -5,6 +5,7 @@ import { createPool } from '../src/services/db/pool';
 import { createLogger } from '../src/services/logger';
 import { createSmtpMailer } from '../src/services/mail/mailer';
 import { FakeClock } from './FakeClock';
+import { FakePaymentGateway } from './FakePaymentGateway';
 import { startSmtpServer } from './smtpServer';
 import { createTestDatabase } from './testDatabase';
 import { TEST_SETTINGS } from './testSettings';
@@ -29,6 +30,7 @@ export async function startTestServer(settings = {}, dependencyOverrides = {}) {
     logger,
     pool: createPool(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    paymentGateway: new FakePaymentGateway(config.PAYMENT_GATEWAY_URL),
     clock: new FakeClock(),
     ...dependencyOverrides,
   };

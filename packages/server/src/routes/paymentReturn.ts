@@ -1,8 +1,12 @@
 import { Router } from 'express';
 import type { ServerDependencies } from '../dependencies';
+import { renderReturnPage } from '../services/payments/returnPage';
 
 export function createPaymentReturnRouter(
   _dependencies: ServerDependencies
 ): Router {
-  return Router();
+  // Anyone can request this URL, so it proves no payment and changes nothing.
+  return Router().get('/payments/return', (request, response) => {
+    response.type('html').send(renderReturnPage(request.query.policyId));
+  });
 }

@@ -54,6 +54,7 @@ export type QuoteRequest = v.InferOutput<typeof QuoteRequestSchema>;
 
 export const PaymentResponseSchema = v.object({
   policy: PolicySchema,
+  /** Null unless the payment is pending. */
   checkoutUrl: v.nullable(v.string()),
 });
 export type PaymentResponse = v.InferOutput<typeof PaymentResponseSchema>;
