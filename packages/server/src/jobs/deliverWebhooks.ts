@@ -1,5 +1,9 @@
 import type { ServerDependencies } from '../dependencies';
+import { WEBHOOK_OUTBOX } from '../services/cases/caseWebhooks';
+import { flushOutbox } from '../services/cases/outbox';
 
-export async function deliverWebhooks(
-  _dependencies: ServerDependencies
-): Promise<void> {}
+export function deliverWebhooks(
+  dependencies: ServerDependencies
+): Promise<void> {
+  return flushOutbox(dependencies, WEBHOOK_OUTBOX);
+}

@@ -129,3 +129,53 @@ export const PartnerCaseUpdateRequestSchema = v.object({
 export type PartnerCaseUpdateRequest = v.InferOutput<
   typeof PartnerCaseUpdateRequestSchema
 >;
+
+export type CaseProgress = Pick<Case, 'kind' | 'status' | 'outcome'>;
+
+const TITLE_BY_STATUS: Record<CaseStatus, string> = {
+  submitted: 'Submitted',
+  accepted: 'Accepted',
+  in_progress: 'In progress',
+  resolved: 'Resolved',
+  closed: 'Closed',
+};
+
+const RECOVERY_DESCRIPTION_BY_STATUS: Record<CaseStatus, string> = {
+  submitted: 'Your report is waiting for the recovery team.',
+  accepted: 'The recovery team has taken on your case.',
+  in_progress: 'The recovery team is looking for your bike.',
+  resolved: 'The recovery team has finished its search.',
+  closed: 'The recovery team has closed your case.',
+};
+
+const ASSISTANCE_DESCRIPTION_BY_STATUS: Record<CaseStatus, string> = {
+  submitted: 'Your request is waiting for the assistance team.',
+  accepted: 'The assistance team has taken on your request.',
+  in_progress: 'The assistance team is working on getting you home.',
+  resolved: 'The assistance team has finished helping you.',
+  closed: 'The assistance team has closed your request.',
+};
+
+const DESCRIPTION_BY_OUTCOME: Record<CaseOutcome, string> = {
+  recovered: 'Good news: your bike has been recovered.',
+  not_recovered:
+    "We're sorry, your bike wasn't recovered. It stays marked as stolen, and nobody else can pair it.",
+  withdrawn: 'This case was withdrawn, so the team has stopped working on it.',
+};
+
+/** Returns the owner's wording of a status, which the app and the status emails share. */
+export function describeCaseProgress({ kind, status, outcome }: CaseProgress): {
+  title: string;
+  description: string;
+} {
+  const descriptionByStatus =
+    kind === 'stolen'
+      ? RECOVERY_DESCRIPTION_BY_STATUS
+      : ASSISTANCE_DESCRIPTION_BY_STATUS;
+  return {
+    title: TITLE_BY_STATUS[status],
+    description: outcome
+      ? DESCRIPTION_BY_OUTCOME[outcome]
+      : descriptionByStatus[status],
+  };
+}
