@@ -49,8 +49,8 @@ function parseRow<Schema extends RecordSchema>(
     );
   }
   const entries = columnNames
-    .map((name, index) => [name, cells[index]])
-    .filter(([name, cell]) => name && cell);
+    .map((name, index) => [name, cells[index] || undefined])
+    .filter(([name]) => name !== undefined);
   const result = v.safeParse(schema, Object.fromEntries(entries), {
     abortEarly: true,
   });
@@ -67,7 +67,8 @@ function parseRow<Schema extends RecordSchema>(
 
 /**
  * Validates each row with `schema`, whose keys are the column names. An empty
- * cell is undefined, and a column whose schema accepts that may be absent.
+ * cell is undefined. A column whose schema accepts that may be absent from the
+ * file, and its key is then absent from the values.
  * Throws an error that names the row and column of the first invalid cell.
  */
 export function parseCsvRecords<Schema extends RecordSchema>(

@@ -9,6 +9,7 @@ import {
   type CsvRecord,
   parseCsvRecords,
 } from '../csv/csvRecords';
+import { removeDuplicateRecords } from '../csv/duplicateRecords';
 import type { ImportSummary } from '../csv/importSummary';
 import { runInTransaction } from '../db/transaction';
 import { hashSecret } from '../security/secrets';
@@ -78,25 +79,6 @@ function parseTrackerRecords(csvText: string): TrackerRecord[] {
   );
 }
 
-/** Removes identical rows. Throws if two rows give one frame number different values. */
-function removeDuplicateRecords(records: TrackerRecord[]): TrackerRecord[] {
-  const recordByFrameNumber = new Map<string, TrackerRecord>();
-  for (const record of records) {
-    const { frameNumber, normalizedFrameNumber } = record.values;
-    const firstRecord =
-      recordByFrameNumber.get(normalizedFrameNumber) ?? record;
-    if (!isDeepStrictEqual(firstRecord.values, record.values)) {
-      throw createCellError(
-        record.rowNumber,
-        'frameNumber',
-        `${frameNumber} has different values in row ${firstRecord.rowNumber}`
-      );
-    }
-    recordByFrameNumber.set(normalizedFrameNumber, firstRecord);
-  }
-  return [...recordByFrameNumber.values()];
-}
-
 function assertUniqueCredential(
   records: TrackerRecord[],
   otherTrackers: TrackerIdentity[],
@@ -136,7 +118,11 @@ export async function importTrackers(
   pool: pg.Pool,
   csvText: string
 ): Promise<ImportSummary> {
-  const fileRecords = removeDuplicateRecords(parseTrackerRecords(csvText));
+  const fileRecords = removeDuplicateRecords(
+    parseTrackerRecords(csvText),
+    tracker => tracker.normalizedFrameNumber,
+    'frameNumber'
+  );
   const fileFrameNumbers = new Set(
     fileRecords.map(({ values }) => values.normalizedFrameNumber)
   );

@@ -1,0 +1,43 @@
+// A chain can have several branches in one city, so a name and a city do not identify a dealer.
+// The coordinates or the address must match too, which lets a file correct either one.
+
+import type { Dealer } from '@spokewatch/shared';
+import type { DealerRow } from './dealerRowSchema';
+
+function createKey(...parts: (string | number)[]): string {
+  return JSON.stringify(parts).toLowerCase();
+}
+
+export function getCoordinatesKey(dealer: Dealer | DealerRow): string {
+  return createKey(dealer.name, dealer.city, dealer.lat, dealer.lon);
+}
+
+export function getAddressKey(dealer: Dealer | DealerRow): string {
+  return createKey(dealer.name, dealer.city, dealer.address ?? '');
+}
+
+/** Maps each row to the stored dealer that it describes, if any. A dealer matches at most one row. */
+export function matchStoredDealers(
+  rows: DealerRow[],
+  storedDealers: Dealer[]
+): Map<DealerRow, Dealer> {
+  const dealerByRow = new Map<DealerRow, Dealer>();
+  const unmatchedDealers = new Set(storedDealers);
+
+  for (const getKey of [getCoordinatesKey, getAddressKey]) {
+    // The value is null for a key that several dealers share, so that none is overwritten by a guess.
+    const dealerByKey = new Map<string, Dealer | null>();
+    for (const dealer of unmatchedDealers) {
+      const key = getKey(dealer);
+      dealerByKey.set(key, dealerByKey.has(key) ? null : dealer);
+    }
+    for (const row of rows.filter(row => !dealerByRow.has(row))) {
+      const dealer = dealerByKey.get(getKey(row));
+      if (dealer && unmatchedDealers.has(dealer)) {
+        dealerByRow.set(row, dealer);
+        unmatchedDealers.delete(dealer);
+      }
+    }
+  }
+  return dealerByRow;
+}
