@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { createExpressApp } from './app';
 import type { ServerDependencies } from './dependencies';
 import { closeHttpServer, listenOnPort } from './services/network';
+import { startPushServer } from './services/push/pushServer';
 import { createReportIngestor } from './services/tracking/reportIngestor';
 
 // Longer than the 60 s idle timeout of common proxies, so that the proxy is the side that closes.
@@ -24,6 +25,12 @@ export async function startListeners(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createExpressApp(dependencies, ingestor)
   );
+  const pushServer = await startPushServer(dependencies, httpServer);
   const httpPort = await listenOnPort(httpServer, config.PORT, config.HOST);
-  return { httpPort, close: () => closeHttpServer(httpServer) };
+  return {
+    httpPort,
+    async close() {
+      await Promise.all([pushServer.close(), closeHttpServer(httpServer)]);
+    },
+  };
 }

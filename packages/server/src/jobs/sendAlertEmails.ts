@@ -1,5 +1,38 @@
 import type { ServerDependencies } from '../dependencies';
+import {
+  deleteUnneededEmails,
+  listOwnerIdsWithDueEmail,
+} from '../services/alerts/alertEmailQueries';
+import {
+  emailWaitingAlerts,
+  MIN_EMAIL_INTERVAL_MS,
+} from '../services/alerts/alertEmails';
+import { enqueueJob } from '../services/db/jobQueue';
 
+const EMAIL_CONCURRENCY = 5;
+
+/** Emails the alerts that no phone has acknowledged. A failed email stays pending for the next run. */
 export async function sendAlertEmails(
-  _dependencies: ServerDependencies
-): Promise<void> {}
+  dependencies: ServerDependencies
+): Promise<void> {
+  const { pool, clock, logger } = dependencies;
+  const now = clock.getCurrentTime();
+  await deleteUnneededEmails(pool, now);
+  const ownerIds = await listOwnerIdsWithDueEmail(pool, now);
+
+  for (let index = 0; index < ownerIds.length; index += EMAIL_CONCURRENCY) {
+    await Promise.all(
+      ownerIds
+        .slice(index, index + EMAIL_CONCURRENCY)
+        .map(ownerId =>
+          emailWaitingAlerts(dependencies, ownerId).catch(error =>
+            logger.warn({ err: error }, 'Alert email was not sent')
+          )
+        )
+    );
+  }
+  if (ownerIds.length > 0) {
+    // Sends the alerts that become due while these owners are rate limited.
+    await enqueueJob(pool, 'sendAlertEmails', MIN_EMAIL_INTERVAL_MS);
+  }
+}

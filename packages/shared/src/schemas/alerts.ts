@@ -63,6 +63,11 @@ export const MarkAlertsReadRequestSchema = v.object({
   ids: v.pipe(v.array(IdSchema), v.maxLength(MAX_READ_ALERT_ID_COUNT)),
 });
 
+export const MarkAllAlertsReadRequestSchema = v.object({
+  /** The newest alert that the owner has seen. Newer ones stay unread. */
+  newestAlertId: IdSchema,
+});
+
 export const AlertPrefRequestSchema = v.object({
   speed: v.boolean(),
   fall: v.boolean(),

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { AlertSchema } from './alerts';
 import { IdSchema } from './common';
 
+export const PUSH_PATH = '/push';
 export const PUSH_UNAUTHORIZED_CLOSE_CODE = 4401;
 
 // React Native's WebSocket does not expose ping frames to JavaScript, so the

@@ -1,18 +1,25 @@
 import type pg from 'pg';
 import type { DetectionState } from '../detection/detectionState';
+import type { GeofenceState } from '../detection/geofenceRule';
 import type { Fix } from './trackerReport';
 
-/** What the ingest transaction reads about a tracker and its bike. */
-export interface TrackerContext {
+/** What the ingest transaction writes about a tracker and its bike. */
+export interface TrackerState {
   trackerId: string;
   /** Null while the tracker is unpaired. */
   bikeId: string | null;
-  isStolen: boolean;
-  /** Items dated before this belong to an earlier pairing. 0 if there was none. */
-  earliestItemMs: number;
   latestFix: Fix | null;
   /** Null until the bike's first report. */
   detectionState: DetectionState | null;
+}
+
+/** What the ingest transaction reads about a tracker and its bike. */
+export interface TrackerContext extends TrackerState {
+  isStolen: boolean;
+  /** Items dated before this belong to an earlier pairing. 0 if there was none. */
+  earliestItemMs: number;
+  movedSuppressedUntilMs: number | null;
+  geofences: GeofenceState[];
 }
 
 /** Call it after lockTrackers, in a separate statement, so that its snapshot includes the previous lock holder's writes. */
@@ -29,7 +36,13 @@ export async function listTrackerContexts(
                        ELSE extract(epoch FROM coalesce(bikes.paired_at, trackers.unpaired_at)) * 1000
                   END::float8 AS "earliestItemMs",
                   coalesce(bike_states.latest_fix, trackers.unpaired_fix) AS "latestFix",
-                  bike_states.detection_state AS "detectionState"
+                  bike_states.detection_state AS "detectionState",
+                  (extract(epoch FROM bikes.moved_alert_suppressed_until) * 1000)::float8
+                    AS "movedSuppressedUntilMs",
+                  (SELECT coalesce(json_agg(geofence), '[]')
+                   FROM (SELECT id, lat, lon, radius_m AS "radiusM", last_inside AS "lastInside"
+                         FROM geofences WHERE geofences.bike_id = bikes.id) AS geofence
+                  ) AS geofences
            FROM trackers
            LEFT JOIN bikes ON bikes.tracker_id = trackers.id AND bikes.state <> 'unpaired'
            LEFT JOIN bike_states ON bike_states.bike_id = bikes.id
@@ -39,24 +52,24 @@ export async function listTrackerContexts(
   return rows;
 }
 
-/** Writes each context to its bike's state, or to its tracker if that is unpaired. */
-export async function saveTrackerContexts(
+/** Writes each state to its bike, or to its tracker if that is unpaired. */
+export async function saveTrackerStates(
   client: pg.PoolClient,
-  contexts: TrackerContext[],
+  states: TrackerState[],
   reportedAt: Date
 ): Promise<void> {
   await client.query({
-    name: 'saveTrackerContexts',
-    text: `WITH contexts AS (
-             SELECT * FROM json_to_recordset($1) AS context(
+    name: 'saveTrackerStates',
+    text: `WITH states AS (
+             SELECT * FROM json_to_recordset($1) AS state(
                "trackerId" uuid, "bikeId" uuid, "latestFix" jsonb, "detectionState" jsonb)
            ), unpaired_trackers AS (
              UPDATE trackers SET unpaired_fix = "latestFix", unpaired_report_at = $2
-             FROM contexts WHERE trackers.id = "trackerId" AND "bikeId" IS NULL
+             FROM states WHERE trackers.id = "trackerId" AND "bikeId" IS NULL
            )
            UPDATE bike_states
            SET latest_fix = "latestFix", detection_state = "detectionState", last_report_at = $2
-           FROM contexts WHERE bike_states.bike_id = "bikeId"`,
-    values: [JSON.stringify(contexts), reportedAt],
+           FROM states WHERE bike_states.bike_id = "bikeId"`,
+    values: [JSON.stringify(states), reportedAt],
   });
 }

@@ -1,0 +1,24 @@
+import { SECOND_MS } from '@spokewatch/shared';
+import type pg from 'pg';
+import { enqueueJob } from '../db/jobQueue';
+import { publishAlerts } from '../push/pushQueries';
+import { type BikeEvent, insertEnabledAlerts } from './alertIngestQueries';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** Stores the alerts of `events`. They are pushed when the transaction commits, and emailed unless a phone acknowledges them. */
+export async function raiseAlerts(
+  client: pg.PoolClient,
+  events: BikeEvent[],
+  now: Date
+): Promise<void> {
+  if (events.length === 0) {
+    return;
+  }
+  const emailDueAt = new Date(now.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS);
+  const alerts = await insertEnabledAlerts(client, events, now, emailDueAt);
+  if (alerts.length > 0) {
+    await publishAlerts(client, alerts);
+    await enqueueJob(client, 'sendAlertEmails', ACKNOWLEDGEMENT_TIMEOUT_MS);
+  }
+}

@@ -1,0 +1,39 @@
+import { MINUTE_MS } from '@spokewatch/shared';
+import type { ServerDependencies } from '../../dependencies';
+import { createAlertEmailMessage } from './alertEmailMessage';
+import {
+  claimAlertEmail,
+  deletePendingEmails,
+  listAlertsToEmail,
+  releaseAlertEmailClaim,
+} from './alertEmailQueries';
+
+export const MIN_EMAIL_INTERVAL_MS = MINUTE_MS;
+
+/** Sends one email with all of the owner's waiting alerts, unless one was sent in the last MIN_EMAIL_INTERVAL_MS. */
+export async function emailWaitingAlerts(
+  { pool, clock, mailer }: ServerDependencies,
+  ownerId: string
+): Promise<void> {
+  const now = clock.getCurrentTime();
+  const nextEmailAt = new Date(now.getTime() + MIN_EMAIL_INTERVAL_MS);
+  const recipient = await claimAlertEmail(pool, ownerId, now, nextEmailAt);
+  if (recipient === undefined) {
+    return;
+  }
+
+  let isSent = false;
+  try {
+    const alerts = await listAlertsToEmail(pool, ownerId);
+    const message = createAlertEmailMessage(recipient, alerts);
+    if (message) {
+      await mailer.sendMail(message);
+      isSent = true;
+      await deletePendingEmails(pool, alerts);
+    }
+  } finally {
+    if (!isSent) {
+      await releaseAlertEmailClaim(pool, ownerId, nextEmailAt);
+    }
+  }
+}
