@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { type Coordinates, MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
 import type pg from 'pg';
 import { getErrorMessage } from '../../src/services/errors';
+import type { Fix } from '../../src/services/tracking/trackerReport';
 import {
   type DevTracker,
   PARKED_TRACKER,
@@ -17,11 +18,11 @@ import { createPosition, generateTrip } from './trips';
 const PAUSE_BETWEEN_TRIPS_MS = 7 * MINUTE_MS;
 const RETRY_DELAY_MS = 10 * SECOND_MS;
 
-export async function findLatestLocation(
+async function findLatestFix(
   pool: pg.Pool,
   tracker: DevTracker
-): Promise<Coordinates | null> {
-  const { rows } = await pool.query<{ latestFix: Coordinates | null }>(
+): Promise<Fix | null> {
+  const { rows } = await pool.query<{ latestFix: Fix | null }>(
     `SELECT latest_fix AS "latestFix"
      FROM trackers
      JOIN bikes ON bikes.tracker_id = trackers.id AND bikes.state <> 'unpaired'
@@ -59,7 +60,14 @@ async function simulateParkedInterval(
   initialLocation: Coordinates,
   signal: AbortSignal
 ): Promise<void> {
-  const location = (await findLatestLocation(pool, tracker)) ?? initialLocation;
+  const latestFix = await findLatestFix(pool, tracker);
+  const isScenarioRunning =
+    latestFix?.moving && Date.now() - latestFix.timestampMs < MINUTE_MS;
+  if (isScenarioRunning) {
+    await sleep(RETRY_DELAY_MS, undefined, { signal });
+    return;
+  }
+  const location = latestFix ?? initialLocation;
   const { parkedIntervalSeconds } = await sendReport(tracker, {
     positions: [{ ...createPosition(location, Date.now()), batteryPct: 64 }],
   });
