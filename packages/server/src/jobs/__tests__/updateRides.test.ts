@@ -194,6 +194,23 @@ describe('recording a ride', () => {
     expect(rides).toHaveLength(1);
   });
 
+  it('postpones the updates of a ride in progress to its idle deadline', async () => {
+    const { tracker, bike } = await createTestBike(server);
+    const trip = createPastTrip(0).filter(
+      (_position, index) => index % 12 === 0
+    );
+    await sendInRealTime(tracker, trip.slice(0, 4));
+
+    const { rows } = await server.pool.query(
+      'SELECT started_at, due_at FROM pending_ride_updates WHERE bike_id = $1 ORDER BY id LIMIT 1',
+      [bike.id]
+    );
+
+    expect(rows).toEqual([
+      { started_at: trip[0].ts, due_at: clock.getTimestamp(5 * MINUTE_MS) },
+    ]);
+  });
+
   it('leaves no pending update after a ride is recorded', async () => {
     const { tracker, bike } = await createTestBike(server);
     await tracker.sendPositions(...createPastTrip(10));

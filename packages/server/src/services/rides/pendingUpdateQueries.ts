@@ -29,20 +29,18 @@ export async function postponeUpdatesOfActiveRuns(
   database: Queryable,
   now: Date
 ): Promise<void> {
+  // Uses subqueries and no join. The table's row estimates are often stale, and a join is then planned in quadratic time.
   await database.query(
-    `WITH postponed AS (
-       SELECT bike_id, pending.id, to_timestamp((run."endMs" + $2) / 1000) AS idle_deadline
-       FROM pending_ride_updates AS pending
-       JOIN bike_states USING (bike_id),
-            jsonb_to_record(nullif(detection_state -> 'rideActivity', 'null'))
-              AS run("startMs" float8, "endMs" float8)
-       WHERE due_at <= $1
-         AND started_at >= to_timestamp(run."startMs" / 1000)
-         AND to_timestamp((run."endMs" + $2) / 1000) > $1
-       FOR UPDATE OF pending SKIP LOCKED
-     )
-     UPDATE pending_ride_updates AS pending SET due_at = idle_deadline
-     FROM postponed WHERE (pending.bike_id, pending.id) = (postponed.bike_id, postponed.id)`,
+    `UPDATE pending_ride_updates AS pending
+     SET due_at = coalesce(
+       (SELECT idle_deadline
+        FROM bike_states,
+             to_timestamp((detection_state #>> '{rideActivity,startMs}')::float8 / 1000) AS run_start,
+             to_timestamp(((detection_state #>> '{rideActivity,endMs}')::float8 + $2) / 1000) AS idle_deadline
+        WHERE bike_states.bike_id = pending.bike_id AND run_start <= started_at AND idle_deadline > $1),
+       due_at)
+     WHERE ctid = ANY(ARRAY(
+       SELECT ctid FROM pending_ride_updates WHERE due_at <= $1 FOR UPDATE SKIP LOCKED))`,
     [now, RIDE_IDLE_TIMEOUT_MS]
   );
 }
