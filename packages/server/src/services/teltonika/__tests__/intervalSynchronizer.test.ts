@@ -1,6 +1,10 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { createPosition, createTestBike } from '../../../../test/factories';
 import {
+  createInsuredBike,
+  requestCase,
+} from '../../../../test/insuranceFactories';
+import {
   createRecord,
   encodeRecordFrame,
   encodeResponseFrame,
@@ -63,12 +67,12 @@ describe('before any command', () => {
     await expectNoCommandAfterFrame(await listener.connectTracker(tracker));
   });
 
-  it('sends setparam at the first frame after the bike is stolen', async () => {
-    const { tracker, bike } = await createTestBike(server);
+  it('sends setparam at the first frame after a theft report', async () => {
+    const { owner, tracker, bike } = await createInsuredBike(server);
     const device = await listener.connectTracker(tracker);
     await device.sendRecords(RECORDS);
 
-    await setBikeState(bike, 'stolen');
+    await requestCase(owner, bike, { kind: 'stolen' }).expect(201);
 
     expect(await triggerCommand(device)).toBe(STOLEN_COMMAND);
   });
