@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { createListSchema, IdSchema, TimestampSchema } from './common';
 
 export const SHARE_DURATIONS_HOURS = [1, 24, 168] as const;
+export type ShareDurationHours = (typeof SHARE_DURATIONS_HOURS)[number];
+
 export const MAX_ACTIVE_SHARES_PER_BIKE = 100;
 
 export const CreateShareRequestSchema = v.object({
