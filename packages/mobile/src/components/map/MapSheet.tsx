@@ -6,25 +6,34 @@ import { useFocusEffect } from '@react-navigation/native';
 import {
   type ReactElement,
   type ReactNode,
+  type Ref,
   useCallback,
+  useImperativeHandle,
   useMemo,
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
 import { SheetHandle } from './SheetHandle';
 
+export type MapSheetMethods = Pick<BottomSheet, 'collapse' | 'expand'>;
+
 interface MapSheetProps {
+  ref?: Ref<MapSheetMethods>;
   /** The visible height at rest, including SHEET_HANDLE_HEIGHT. Pulled up, the sheet fits its content. */
   collapsedHeight: number;
+  /** Makes the sheet fill the screen when pulled up, for content whose height keeps changing. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
 export function MapSheet({
+  ref,
   collapsedHeight,
+  isFullHeight = false,
   children,
 }: MapSheetProps): ReactElement {
   const { colors } = useAppTheme();
@@ -32,7 +41,23 @@ export function MapSheet({
   const hasHeader = useHeaderHeight() > 0;
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const snapPoints = useMemo(() => [collapsedHeight], [collapsedHeight]);
+  const snapPoints = useMemo(
+    () => (isFullHeight ? [collapsedHeight, '100%'] : [collapsedHeight]),
+    [collapsedHeight, isFullHeight]
+  );
+
+  useImperativeHandle(ref, () => ({
+    collapse: () => sheetRef.current?.collapse(),
+    expand: () => sheetRef.current?.expand(),
+  }));
+
+  function handleSnapIndexChange(index: number): void {
+    setIsExpanded(index > 0);
+    // The keyboard would cover a collapsed sheet.
+    if (index === 0 && isExpanded) {
+      Keyboard.dismiss();
+    }
+  }
 
   const renderHandle = useCallback(
     () => (
@@ -69,8 +94,9 @@ export function MapSheet({
       accessible={false}
       animateOnMount={false}
       snapPoints={snapPoints}
+      enableDynamicSizing={!isFullHeight}
       topInset={(hasHeader ? 0 : insets.top) + spacing.sm}
-      onChange={index => setIsExpanded(index > 0)}
+      onChange={handleSnapIndexChange}
       handleComponent={renderHandle}
       backgroundStyle={[
         styles.background,
