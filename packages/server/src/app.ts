@@ -16,6 +16,7 @@ import { createCaseRouter } from './routes/cases';
 import { createDealerRouter } from './routes/dealers';
 import { createGeofenceRouter } from './routes/geofences';
 import { createHealthRouter } from './routes/health';
+import { createOpenApiRouter } from './routes/openApi';
 import { createPartnerRouter } from './routes/partner';
 import { createPaymentReturnRouter } from './routes/paymentReturn';
 import { createPolicyRouter } from './routes/policies';
@@ -61,6 +62,7 @@ export function createExpressApp(
   app.use(parseJsonBody(MAX_BODY_SIZE));
 
   app.use(createHealthRouter(dependencies));
+  app.use(createOpenApiRouter(dependencies));
   app.use(createAuthRouter(dependencies));
   app.use(createUserRouter(dependencies));
   app.use(createBikeRouter(dependencies));
