@@ -8,6 +8,7 @@ import { getSession } from '../middleware/authentication';
 import { listPairedBikes } from '../services/bikes/bikeQueries';
 import { renameBike } from '../services/bikes/bikes';
 import { pairBike } from '../services/bikes/pairing';
+import { unpairBike } from '../services/bikes/unpairing';
 import { getLatestPosition } from '../services/tracking/latestPosition';
 import { parseInput } from '../services/validation';
 
@@ -31,6 +32,12 @@ export function createBikeRouter(dependencies: ServerDependencies): Router {
     response.json(
       await renameBike(dependencies, userId, request.params.id, nickname)
     );
+  });
+
+  router.post('/bikes/:id/unpair', async (request, response) => {
+    const { userId } = getSession(response);
+    await unpairBike(dependencies, userId, request.params.id);
+    response.sendStatus(204);
   });
 
   router.get('/bikes/:id/positions/latest', async (request, response) => {

@@ -72,3 +72,16 @@ export async function updateBikeNickname(
     nickname,
   ]);
 }
+
+/** Also deletes the bike's geofences and shares. */
+export async function markBikeUnpaired(
+  client: pg.PoolClient,
+  bikeId: string
+): Promise<void> {
+  await client.query(
+    `WITH deleted_geofences AS (DELETE FROM geofences WHERE bike_id = $1),
+          deleted_shares AS (DELETE FROM shares WHERE bike_id = $1)
+     UPDATE bikes SET state = 'unpaired' WHERE id = $1`,
+    [bikeId]
+  );
+}

@@ -64,3 +64,23 @@ export async function clearUnpairedFix(
     [trackerId]
   );
 }
+
+export async function markTrackerUnpaired(
+  client: pg.PoolClient,
+  trackerId: string,
+  { unpairedAt, locked }: { unpairedAt: Date; locked: boolean }
+): Promise<void> {
+  await client.query(
+    'UPDATE trackers SET unpaired_at = $2, locked = $3 WHERE id = $1',
+    [trackerId, unpairedAt, locked]
+  );
+}
+
+export async function clearPairingLock(
+  client: pg.PoolClient,
+  trackerId: string
+): Promise<void> {
+  await client.query('UPDATE trackers SET locked = false WHERE id = $1', [
+    trackerId,
+  ]);
+}

@@ -70,3 +70,11 @@ export async function updateUser(
   );
   return getAuthenticatedUser(result);
 }
+
+/** Every table about an owner cascades from users. */
+export async function deleteUser(
+  client: pg.PoolClient,
+  userId: string
+): Promise<void> {
+  await client.query('DELETE FROM users WHERE id = $1', [userId]);
+}
