@@ -1,4 +1,8 @@
-import type { Bike, PairBikeRequest } from '@spokewatch/shared';
+import type {
+  Bike,
+  PairBikeRequest,
+  RenameBikeRequest,
+} from '@spokewatch/shared';
 import {
   useMutation,
   type UseMutationResult,
@@ -7,7 +11,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAppServices } from '../context/AppServicesContext';
-import { fetchBikes, pairBike } from '../services/bikes';
+import {
+  fetchBikes,
+  pairBike,
+  renameBike,
+  unpairBike,
+} from '../services/bikes';
 import { usePreference } from './usePreference';
 import { useSession } from './useSession';
 
@@ -38,6 +47,36 @@ export function usePairBike(): UseMutationResult<Bike, Error, PairBikeRequest> {
       setSelectedBikeId(bike.id);
     },
     // Also after an error: a request that timed out may have paired the bike.
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: BIKES_QUERY_KEY }),
+  });
+}
+
+export function useRenameBike(
+  bikeId: string
+): UseMutationResult<Bike, Error, RenameBikeRequest> {
+  const { apiClient } = useAppServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: request => renameBike(apiClient, bikeId, request),
+    onSuccess: renamedBike =>
+      queryClient.setQueryData<Bike[]>(BIKES_QUERY_KEY, bikes =>
+        bikes?.map(bike => (bike.id === bikeId ? renamedBike : bike))
+      ),
+  });
+}
+
+export function useUnpairBike(
+  bikeId: string
+): UseMutationResult<void, Error, void> {
+  const { apiClient } = useAppServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => unpairBike(apiClient, bikeId),
+    onSuccess: () =>
+      queryClient.setQueryData<Bike[]>(BIKES_QUERY_KEY, bikes =>
+        bikes?.filter(bike => bike.id !== bikeId)
+      ),
     onSettled: () =>
       void queryClient.invalidateQueries({ queryKey: BIKES_QUERY_KEY }),
   });

@@ -49,3 +49,12 @@ export function useSignOut(): () => Promise<void> {
     ]);
   };
 }
+
+/** Ends the local session only after the server has revoked all of them. */
+export function useSignOutEverywhere(): UseMutationResult<void, Error, void> {
+  const { apiClient, sessionService } = useAppServices();
+  return useMutation({
+    mutationFn: () => revokeSession(apiClient, { allDevices: true }),
+    onSuccess: sessionService.endSession,
+  });
+}

@@ -31,3 +31,11 @@ export function useUpdateUser(): UseMutationResult<
     onSuccess: user => queryClient.setQueryData(USER_QUERY_KEY, user),
   });
 }
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { apiClient, sessionService } = useAppServices();
+  return useMutation({
+    mutationFn: () => deleteAccount(apiClient),
+    onSuccess: sessionService.endSession,
+  });
+}

@@ -5,8 +5,9 @@ import {
   type LatestPosition,
   LatestPositionSchema,
   type PairBikeRequest,
+  type RenameBikeRequest,
 } from '@spokewatch/shared';
-import type { ApiClient } from './apiClient';
+import { type ApiClient, IgnoredBodySchema } from './apiClient';
 
 export async function fetchBikes(apiClient: ApiClient): Promise<Bike[]> {
   const { items } = await apiClient.sendRequest({
@@ -37,5 +38,29 @@ export function fetchLatestPosition(
     method: 'GET',
     path: `/bikes/${bikeId}/positions/latest`,
     responseSchema: LatestPositionSchema,
+  });
+}
+
+export function renameBike(
+  apiClient: ApiClient,
+  bikeId: string,
+  body: RenameBikeRequest
+): Promise<Bike> {
+  return apiClient.sendRequest({
+    method: 'PATCH',
+    path: `/bikes/${bikeId}`,
+    body,
+    responseSchema: BikeSchema,
+  });
+}
+
+export function unpairBike(
+  apiClient: ApiClient,
+  bikeId: string
+): Promise<void> {
+  return apiClient.sendRequest({
+    method: 'POST',
+    path: `/bikes/${bikeId}/unpair`,
+    responseSchema: IgnoredBodySchema,
   });
 }

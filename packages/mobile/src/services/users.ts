@@ -3,7 +3,7 @@ import {
   type User,
   UserSchema,
 } from '@spokewatch/shared';
-import type { ApiClient } from './apiClient';
+import { type ApiClient, IgnoredBodySchema } from './apiClient';
 
 export function fetchUser(apiClient: ApiClient): Promise<User> {
   return apiClient.sendRequest({
@@ -22,5 +22,13 @@ export function updateUser(
     path: '/me',
     body,
     responseSchema: UserSchema,
+  });
+}
+
+export function deleteAccount(apiClient: ApiClient): Promise<void> {
+  return apiClient.sendRequest({
+    method: 'DELETE',
+    path: '/me',
+    responseSchema: IgnoredBodySchema,
   });
 }

@@ -2,7 +2,8 @@
 
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { type RowContentProps, RowLayout } from './RowLayout';
@@ -14,6 +15,8 @@ interface ListRowProps extends RowContentProps {
   /** False for a row that runs an action instead of opening a screen. */
   hasChevron?: boolean;
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
 }
 
 export function ListRow({
@@ -21,8 +24,10 @@ export function ListRow({
   onPress,
   hasChevron = true,
   isDisabled,
+  isLoading,
   ...contentProps
 }: ListRowProps): ReactElement {
+  const { colors } = useAppTheme();
   const label = [contentProps.title, contentProps.description, value]
     .filter(Boolean)
     .join(', ');
@@ -33,6 +38,7 @@ export function ListRow({
           {value}
         </AppText>
       )}
+      {isLoading && <ActivityIndicator color={colors.textSecondary} />}
       {onPress && hasChevron && <AppIcon icon={ChevronRight} color="outline" />}
     </RowLayout>
   );
@@ -40,7 +46,7 @@ export function ListRow({
   return onPress ? (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
     >
       {content}

@@ -1,27 +1,21 @@
-// The owner's account and the selected bike.
+// The owner's settings, the selected bike and the account.
 
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components/base/ListRow';
-import { RowGroup } from '../../components/base/RowGroup';
 import { ScrollScreen } from '../../components/base/ScrollScreen';
-import { Section } from '../../components/base/Section';
+import { AccountSection } from '../../components/profile/AccountSection';
+import { AppearanceSection } from '../../components/profile/AppearanceSection';
 import { BikeSection } from '../../components/profile/BikeSection';
-import { SignOutRow } from '../../components/profile/SignOutRow';
+import { RiderSection } from '../../components/profile/RiderSection';
 import { useOptionalSelectedBike } from '../../context/SelectedBikeContext';
-import { useUser } from '../../hooks/useUser';
 
 export function ProfileScreen(): ReactElement {
   const bike = useOptionalSelectedBike();
-  const { data: user } = useUser();
   return (
     <ScrollScreen>
-      {bike && <BikeSection bike={bike} />}
-      <Section title="Account">
-        <RowGroup>
-          {user && <ListRow title="Signed in as" description={user.email} />}
-          <SignOutRow />
-        </RowGroup>
-      </Section>
+      <RiderSection />
+      {bike && <BikeSection key={bike.id} bike={bike} />}
+      <AppearanceSection />
+      <AccountSection />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+
+interface EditorState {
+  isDirty: boolean;
+  isSaved: boolean;
+}
+
+/** Closes an editing screen once it is saved. Until then, closing it with changes asks first. */
+export function useCloseOnSave({ isDirty, isSaved }: EditorState): void {
+  const navigation = useNavigation();
+  useDiscardConfirmation(isDirty && !isSaved);
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+}
