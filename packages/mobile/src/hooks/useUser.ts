@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAppServices } from '../context/AppServicesContext';
-import { fetchUser, updateUser } from '../services/users';
+import { deleteAccount, fetchUser, updateUser } from '../services/users';
 
 const USER_QUERY_KEY = ['user'];
 
