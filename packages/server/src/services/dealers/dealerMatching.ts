@@ -4,16 +4,26 @@
 import type { Dealer } from '@spokewatch/shared';
 import type { DealerRow } from './dealerRowSchema';
 
-function createKey(...parts: (string | number)[]): string {
-  return JSON.stringify(parts).toLowerCase();
+/** Returns the form in which text is compared: lower case, without accents, and with one space for each run of punctuation. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\s\p{P}]+/gu, ' ')
+    .trim();
+}
+
+function createKey({ name, city }: Dealer | DealerRow, branch: string): string {
+  return [normalizeText(name), normalizeText(city), branch].join('\n');
 }
 
 export function getCoordinatesKey(dealer: Dealer | DealerRow): string {
-  return createKey(dealer.name, dealer.city, dealer.lat, dealer.lon);
+  return createKey(dealer, `${dealer.lat},${dealer.lon}`);
 }
 
 export function getAddressKey(dealer: Dealer | DealerRow): string {
-  return createKey(dealer.name, dealer.city, dealer.address ?? '');
+  return createKey(dealer, normalizeText(dealer.address ?? ''));
 }
 
 /** Maps each row to the stored dealer that it describes, if any. A dealer matches at most one row. */

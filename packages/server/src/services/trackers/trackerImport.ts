@@ -22,9 +22,20 @@ import {
 
 const MIN_SECRET_LENGTH = 32;
 
+// A damaged cell, such as `#REF!` or `4.8E+11`, would import a tracker that no owner can pair.
+// The message omits the value, because a tracker code is a credential.
+const PairingCodeCellSchema = v.pipe(
+  PairingCodeSchema,
+  v.check(
+    code =>
+      /^[\w./]+$/.test(normalizePairingCode(code)) && !/\p{Cc}/u.test(code),
+    'must contain only ASCII letters, digits, spaces, hyphens, underscores, periods and slashes. In a spreadsheet, format the column as text'
+  )
+);
+
 const TrackerRowSchema = v.object({
-  frameNumber: PairingCodeSchema,
-  trackerCode: PairingCodeSchema,
+  frameNumber: PairingCodeCellSchema,
+  trackerCode: PairingCodeCellSchema,
   secret: v.optional(
     v.pipe(
       v.string(),

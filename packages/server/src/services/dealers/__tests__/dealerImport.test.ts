@@ -67,6 +67,8 @@ describe('importDealers', () => {
     ['lat', 52.09, 52.095],
     ['address', 'Biltstraat 1', 'Biltstraat 1a'],
     ['name', 'De Spaak', 'DE SPAAK'],
+    ['name', 'De Spaak', 'Dé Spaak'],
+    ['city', 'Utrecht', 'Utrecht.'],
   ])(
     'updates the stored dealer when %s changes from %s to %s',
     async (field, oldValue, newValue) => {
