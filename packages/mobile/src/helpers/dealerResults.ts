@@ -21,9 +21,12 @@ export function sortDealersByDistance(
     .sort((first, second) => first.distanceM - second.distanceM);
 }
 
-/** Returns each town once, in the order of `dealers`. */
+/** Returns each town once, ignoring letter case, in the order of `dealers`. */
 export function listDealerTowns(dealers: Dealer[]): string[] {
-  return [...new Set(dealers.map(dealer => dealer.city))];
+  const townByKey = new Map(
+    dealers.map(({ city }) => [city.toLowerCase(), city])
+  );
+  return [...townByKey.values()];
 }
 
 /** `opensAt` is free text. A time on its own, such as `09:00`, gets a label. */

@@ -1,5 +1,10 @@
 import { offsetCoordinates } from '@spokewatch/shared';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { enterText, pressButton } from '../support/actions';
 import { createPhone } from '../support/phone';
@@ -85,16 +90,18 @@ describe('Dealers with location granted', () => {
     ).toBeOnTheScreen();
   });
 
-  it('limits the number of markers', async () => {
+  it('draws markers for the phone and only 40 dealers', async () => {
     await openDealers(AVAILABLE);
 
-    expect(screen.getAllByLabelText(/ on the map$/)).toHaveLength(40);
+    const map = within(screen.getByLabelText('Map of dealers'));
+
+    expect(map.getAllByTestId('mapMarker')).toHaveLength(41);
   });
 
   it('moves the dealer of a pressed marker to the top of the list', async () => {
     await openDealers(AVAILABLE);
 
-    fireEvent.press(screen.getByLabelText('Rheinspeiche on the map'));
+    fireEvent.press(screen.getByLabelText('Rheinspeiche'));
 
     await expectFirstDealers(['Rheinspeiche', 'Wielhuis', 'De Spaak']);
   });

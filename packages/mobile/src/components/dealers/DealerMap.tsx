@@ -2,7 +2,6 @@
 
 import type { Coordinates } from '@spokewatch/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import type { DealerSearch } from '../../hooks/useDealerSearch';
 import { spacing } from '../../theme/tokens';
 import { FloatingButton } from '../base/FloatingButton';
 import { MarkerSymbol } from '../map/MarkerSymbol';
+import { DealerMarker } from './DealerMarker';
 
 // Each marker is a native view, so thousands of them would stall the map.
 const MAX_MARKER_COUNT = 40;
@@ -70,17 +70,12 @@ export function DealerMap({
           </MapMarker>
         )}
         {dealers?.slice(0, MAX_MARKER_COUNT).map(dealer => (
-          <MapMarker
+          <DealerMarker
             key={dealer.id}
-            location={dealer}
-            accessibilityLabel={`${dealer.name} on the map`}
-            onPress={() => setSelectedDealerId(dealer.id)}
-          >
-            <MarkerSymbol
-              icon={Store}
-              size={dealer === selectedDealer ? 'lg' : 'sm'}
-            />
-          </MapMarker>
+            dealer={dealer}
+            isSelected={dealer === selectedDealer}
+            onSelect={setSelectedDealerId}
+          />
         ))}
       </MapView>
       {origin && (

@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, Ref } from 'react';
 import { type FlatListProps, StyleSheet } from 'react-native';
-import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
 
 interface SheetListProps<Item> extends Pick<
@@ -22,18 +22,17 @@ interface SheetListProps<Item> extends Pick<
 }
 
 export function SheetList<Item>(props: SheetListProps<Item>): ReactElement {
-  const contentStyle = useScrollContentStyle(spacing.md);
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <BottomSheetFlatList
       {...props}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentStyle, styles.content]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // Content starts at the top, because a collapsed sheet hides the rest of the list's height.
-  content: { flexGrow: 0, paddingTop: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });
