@@ -12,7 +12,7 @@ export interface DistanceBar {
   distanceKm: number;
   /** Null for a bar between two labelled ones. */
   axisLabel: string | null;
-  /** Such as `Tuesday 5 Jan: 8.1 km`. */
+  /** Such as `Tuesday 5 Jan · 8.1 km`. */
   description: string;
 }
 
@@ -67,7 +67,7 @@ export function createDistanceBars(
       distanceKm,
       axisLabel:
         index % labelStride === 0 ? axisFormatter.format(startMs) : null,
-      description: `${descriptionFormatter.format(startMs)}: ${formatKilometres(distanceKm)}`,
+      description: `${descriptionFormatter.format(startMs)} · ${formatKilometres(distanceKm)}`,
     };
   });
 }
@@ -99,6 +99,6 @@ export function describeHighestBar(bars: DistanceBar[]): string {
   const largestDistanceKm = getLargestDistanceKm(bars);
   const highestBar = bars.find(bar => bar.distanceKm === largestDistanceKm);
   return highestBar && largestDistanceKm > 0
-    ? `Furthest · ${highestBar.description}`
+    ? `Furthest: ${highestBar.description}`
     : 'No rides in this period. Try an earlier one.';
 }

@@ -40,7 +40,11 @@ export function RideSheet({
       <BottomSheetScrollView
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: insets.bottom + spacing.lg },
+          {
+            // Keeps the details out of the collapsed sheet's bottom inset.
+            gap: Math.max(insets.bottom, spacing.lg),
+            paddingBottom: insets.bottom + spacing.lg,
+          },
         ]}
       >
         <View onLayout={onSummaryLayout} style={styles.column}>
@@ -79,6 +83,6 @@ export function RideSheet({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxl, paddingHorizontal: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
   column: { gap: spacing.lg },
 });
