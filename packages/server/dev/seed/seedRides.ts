@@ -18,6 +18,7 @@ import { createReportIngestor } from '../../src/services/tracking/reportIngestor
 import {
   COMMUTE_WAYPOINTS,
   LAKE_TOUR_WAYPOINTS,
+  LONG_COMMUTE_WAYPOINTS,
   RIVER_TOUR_WAYPOINTS,
   SHOPPING_WAYPOINTS,
 } from '../simulator/locations';
@@ -25,6 +26,7 @@ import { generateTrip } from '../simulator/trips';
 
 const HISTORY_DAY_COUNT = 120;
 const RIDING_DAY_PROBABILITY = 0.85;
+const LONG_COMMUTE_PROBABILITY = 0.35;
 
 interface RoundTrip {
   waypoints: Coordinates[];
@@ -45,7 +47,11 @@ function selectRoundTrip(day: Date): RoundTrip {
       Math.random() < 0.5 ? RIVER_TOUR_WAYPOINTS : LAKE_TOUR_WAYPOINTS;
     return { waypoints, departureHour: 11, returnHour: 15 };
   }
-  return { waypoints: COMMUTE_WAYPOINTS, departureHour: 7.75, returnHour: 17 };
+  const waypoints =
+    Math.random() < LONG_COMMUTE_PROBABILITY
+      ? LONG_COMMUTE_WAYPOINTS
+      : COMMUTE_WAYPOINTS;
+  return { waypoints, departureHour: 7.75, returnHour: 17 };
 }
 
 /** Each trip starts within an hour after its given hour of `day`. */

@@ -35,6 +35,21 @@ export const SHOPPING_WAYPOINTS: Coordinates[] = [
   SHOP_LOCATION,
 ];
 
+/** Wittevrouwen to the Science Park, by way of De Bilt. */
+export const LONG_COMMUTE_WAYPOINTS: Coordinates[] = [
+  HOME_LOCATION,
+  { lat: 52.0951, lon: 5.1309 },
+  { lat: 52.0955, lon: 5.1421 },
+  { lat: 52.0962, lon: 5.1534 },
+  { lat: 52.1004, lon: 5.1662 },
+  { lat: 52.1046, lon: 5.1791 },
+  { lat: 52.1031, lon: 5.1874 },
+  { lat: 52.0968, lon: 5.1851 },
+  { lat: 52.0902, lon: 5.1893 },
+  { lat: 52.0854, lon: 5.1862 },
+  WORK_LOCATION,
+];
+
 /** Along the Kromme Rijn, through Amelisweerd, to Odijk. */
 export const RIVER_TOUR_WAYPOINTS: Coordinates[] = [
   HOME_LOCATION,
