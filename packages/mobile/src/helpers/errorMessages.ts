@@ -35,7 +35,8 @@ const MESSAGE_BY_ERROR_CODE: Record<RequestErrorCode, string> = {
   payment_pending:
     'A payment for this bike is still open. Finish it first, or wait until it expires.',
   policy_already_active: 'This bike already has that cover.',
-  quote_expired: 'This quote has expired. Get a new one to continue.',
+  quote_expired:
+    "The price has changed since this quote. You haven't been charged.",
   share_limit_reached: `You can have up to ${MAX_ACTIVE_SHARES_PER_BIKE} active links. Revoke one to create another.`,
   theft_case_open: "You can't unpair this bike until its theft case is closed.",
   tracker_already_paired:

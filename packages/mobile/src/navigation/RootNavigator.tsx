@@ -16,10 +16,14 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PairBikeScreen } from '../screens/bikes/PairBikeScreen';
 import { SelectBikeScreen } from '../screens/bikes/SelectBikeScreen';
 import { AssistanceScreen } from '../screens/cases/AssistanceScreen';
+import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
+import { EditCaseScreen } from '../screens/cases/EditCaseScreen';
+import { PickLocationScreen } from '../screens/cases/PickLocationScreen';
 import { ReportStolenScreen } from '../screens/cases/ReportStolenScreen';
 import { DealersScreen } from '../screens/dealers/DealersScreen';
 import { GeofenceEditorScreen } from '../screens/geofences/GeofenceEditorScreen';
 import { GeofencesScreen } from '../screens/geofences/GeofencesScreen';
+import { CheckoutScreen } from '../screens/insurance/CheckoutScreen';
 import { InsuranceScreen } from '../screens/insurance/InsuranceScreen';
 import { HomeScreen } from '../screens/map/HomeScreen';
 import { EditWeightScreen } from '../screens/profile/EditWeightScreen';
@@ -94,6 +98,8 @@ export function RootNavigator(): ReactElement {
               component={EditWeightScreen}
               options={{ title: 'Weight' }}
             />
+            {/* The payment return link can arrive before the bikes have loaded. */}
+            <Stack.Screen name="Checkout" component={CheckoutScreen} />
           </Stack.Group>
         )}
         {isSignedIn && selectedBike && (
@@ -127,6 +133,21 @@ export function RootNavigator(): ReactElement {
               options={{ title: 'Report stolen' }}
             />
             <Stack.Screen name="Assistance" component={AssistanceScreen} />
+            <Stack.Screen
+              name="PickLocation"
+              component={PickLocationScreen}
+              options={{ title: 'Choose a place' }}
+            />
+            <Stack.Screen
+              name="CaseDetail"
+              component={CaseDetailScreen}
+              options={{ title: 'Case' }}
+            />
+            <Stack.Screen
+              name="EditCase"
+              component={EditCaseScreen}
+              options={{ title: 'Edit details' }}
+            />
             <Stack.Screen name="Dealers" component={DealersScreen} />
           </Stack.Group>
         )}

@@ -6,6 +6,11 @@ export const LINKING_OPTIONS: LinkingOptions<RootStackParams> = {
   prefixes: [APP_URL_PREFIX],
   config: {
     initialRouteName: 'Home',
-    screens: { PairBike: PAIRING_PATH },
+    screens: {
+      PairBike: PAIRING_PATH,
+      // The server's payment return page opens these two.
+      Checkout: 'checkout/:policyId',
+      Insurance: 'insurance',
+    },
   },
 };

@@ -1,5 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Alert, Geofence } from '@spokewatch/shared';
+import type {
+  Alert,
+  Case,
+  Coordinates,
+  Geofence,
+  PolicyLevel,
+} from '@spokewatch/shared';
 import type { PairingCodes } from '../helpers/pairingLink';
 
 export type RootStackParams = {
@@ -19,9 +25,16 @@ export type RootStackParams = {
   Geofences: undefined;
   GeofenceEditor: { geofence?: Geofence };
   Alerts: undefined;
-  Insurance: undefined;
-  ReportStolen: undefined;
-  Assistance: undefined;
+  Insurance: { level: PolicyLevel } | undefined;
+  Checkout: { policyId: string };
+  ReportStolen: { pickedLocation: Coordinates | undefined } | undefined;
+  Assistance: { pickedLocation: Coordinates | undefined } | undefined;
+  PickLocation: {
+    returnTo: 'ReportStolen' | 'Assistance';
+    initialLocation: Coordinates | undefined;
+  };
+  CaseDetail: { caseId: string };
+  EditCase: { bikeCase: Case };
   Dealers: undefined;
 };
 

@@ -158,8 +158,7 @@ const ASSISTANCE_DESCRIPTION_BY_STATUS: Record<CaseStatus, string> = {
 
 const DESCRIPTION_BY_OUTCOME: Record<CaseOutcome, string> = {
   recovered: 'Good news: your bike has been recovered.',
-  not_recovered:
-    "We're sorry, your bike wasn't recovered. It stays marked as stolen, and nobody else can pair it.",
+  not_recovered: "We're sorry, your bike wasn't recovered.",
   withdrawn: 'This case was withdrawn, so the team has stopped working on it.',
 };
 
