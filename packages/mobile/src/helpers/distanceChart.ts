@@ -100,5 +100,5 @@ export function describeHighestBar(bars: DistanceBar[]): string {
   const highestBar = bars.find(bar => bar.distanceKm === largestDistanceKm);
   return highestBar && largestDistanceKm > 0
     ? `Furthest: ${highestBar.description}`
-    : 'No rides in this period. Try an earlier one.';
+    : 'No rides in this period. Try another one.';
 }

@@ -45,15 +45,13 @@ export const RideCard = memo(function RideCard({
       onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
     >
       <Card>
-        <View style={styles.header}>
-          <View style={styles.titles}>
+        <View>
+          <View style={styles.header}>
             <AppText variant="heading">{date}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {subtitle}
-            </AppText>
+            <AppText variant="title">{distance}</AppText>
           </View>
-          <AppText variant="title" style={styles.distance}>
-            {distance}
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
           </AppText>
         </View>
         <View aria-hidden style={styles.footer}>
@@ -69,9 +67,13 @@ export const RideCard = memo(function RideCard({
 });
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.md },
-  titles: { flex: 1, gap: spacing.xs },
-  distance: { maxWidth: '45%', textAlign: 'right' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   footer: { flexDirection: 'row', alignItems: 'center' },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
