@@ -1,0 +1,33 @@
+import type { AppDependencies } from '../dependencies/appDependencies';
+import { BarChart } from './BarChart';
+import { createCacheStorage } from './cacheStorage';
+import { getDeviceId } from './deviceId';
+import { createGeolocation } from './geolocation';
+import { Gradient } from './Gradient';
+import { MapCircle } from './map/MapCircle';
+import { MapMarker } from './map/MapMarker';
+import { MapPolyline } from './map/MapPolyline';
+import { MapView } from './map/MapView';
+import { createNetworkStatus } from './networkStatus';
+import { QrScanner } from './qrScanner/QrScanner';
+import { systemUi } from './systemUi';
+import { tokenStorage } from './tokenStorage';
+
+/** The SPOKEWATCH_API_URL build setting, which babel.config.js inlines. */
+declare const __API_URL__: string;
+
+export function createNativeDependencies(): AppDependencies {
+  return {
+    apiBaseUrl: __API_URL__,
+    getDeviceId,
+    tokenStorage,
+    cacheStorage: createCacheStorage(),
+    networkStatus: createNetworkStatus(),
+    geolocation: createGeolocation(),
+    systemUi,
+    map: { MapView, MapMarker, MapCircle, MapPolyline },
+    QrScanner,
+    BarChart,
+    Gradient,
+  };
+}
