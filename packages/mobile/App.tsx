@@ -1,7 +1,7 @@
-// The root component. Each entry point passes in its own `dependencies`.
+// The root component. Each entry point passes in its own `dependencies`, and the `services` that it started with them.
 
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/base/ErrorBoundary';
@@ -11,14 +11,14 @@ import { AppThemeProvider } from './src/context/AppThemeContext';
 import type { AppDependencies } from './src/dependencies/appDependencies';
 import { NavigationRoot } from './src/navigation/NavigationRoot';
 import { RecoveryScreen } from './src/screens/system/RecoveryScreen';
-import { createAppServices } from './src/services/appServices';
+import type { AppServices } from './src/services/appServices';
 
 interface AppProps {
   dependencies: AppDependencies;
+  services: AppServices;
 }
 
-export function App({ dependencies }: AppProps): ReactElement {
-  const [services] = useState(() => createAppServices(dependencies));
+export function App({ dependencies, services }: AppProps): ReactElement {
   const { queryClient, persistOptions } = services.queryCache;
 
   return (

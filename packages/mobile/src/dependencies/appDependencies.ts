@@ -3,6 +3,8 @@ import type { BarChartProps } from './barChart';
 import type { PhoneGeolocation } from './geolocation';
 import type { GradientProps } from './gradient';
 import type { MapComponents } from './map';
+import type { Notifications } from './notifications';
+import type { PushGateway } from './pushGateway';
 import type { QrScannerProps } from './qrScanner';
 import type { KeyValueStorage, TokenStorage } from './storage';
 import type { NetworkStatus, SystemUi } from './system';
@@ -14,6 +16,8 @@ export interface AppDependencies {
   tokenStorage: TokenStorage;
   cacheStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
+  pushGateway: PushGateway;
+  notifications: Notifications;
   geolocation: PhoneGeolocation;
   systemUi: SystemUi;
   map: MapComponents;

@@ -4,15 +4,20 @@ import {
   createConnectivityStore,
 } from '../stores/connectivityStore';
 import {
+  createNotificationStore,
+  type NotificationStore,
+} from '../stores/notificationStore';
+import {
   createPreferencesStore,
   type PreferencesStore,
 } from '../stores/preferencesStore';
 import { createSessionStore, type SessionStore } from '../stores/sessionStore';
+import { type AlertNotifier, createAlertNotifier } from './alertNotifier';
 import { type ApiClient, createApiClient } from './apiClient';
 import { createQueryCache, type QueryCache } from './queryCache';
 import { createSessionService, type SessionService } from './session';
 
-/** The stateful objects of one running app. */
+/** The stateful objects of one process. */
 export interface AppServices {
   apiClient: ApiClient;
   queryCache: QueryCache;
@@ -20,16 +25,20 @@ export interface AppServices {
   sessionStore: SessionStore;
   preferencesStore: PreferencesStore;
   connectivityStore: ConnectivityStore;
+  notificationStore: NotificationStore;
+  alertNotifier: AlertNotifier;
 }
 
 export function createAppServices({
   apiBaseUrl,
   cacheStorage,
+  notifications,
   tokenStorage,
 }: AppDependencies): AppServices {
   const sessionStore = createSessionStore();
   const preferencesStore = createPreferencesStore(cacheStorage);
   const connectivityStore = createConnectivityStore();
+  const notificationStore = createNotificationStore();
   const queryCache = createQueryCache(cacheStorage);
   const sessionService = createSessionService({
     tokenStorage,
@@ -51,5 +60,7 @@ export function createAppServices({
     sessionStore,
     preferencesStore,
     connectivityStore,
+    notificationStore,
+    alertNotifier: createAlertNotifier(notifications, notificationStore),
   };
 }

@@ -7,11 +7,14 @@ import type { AppearancePreference } from '../dependencies/system';
 export interface Preferences {
   appearance: AppearancePreference;
   selectedBikeId: string | null;
+  /** Has no effect on iOS. */
+  isForegroundServiceEnabled: boolean;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   selectedBikeId: null,
+  isForegroundServiceEnabled: true,
 };
 
 export interface PreferencesStore extends StoreApi<Preferences> {

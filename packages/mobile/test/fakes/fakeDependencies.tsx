@@ -1,6 +1,8 @@
 import { View } from 'react-native';
+import { createWebSocketPushGateway } from '../../src/services/webSocketPushGateway';
 import { ORIGIN } from '../support/server';
 import { createFakeMap } from './fakeMap';
+import { createFakeNotifications } from './fakeNotifications';
 
 function createFakeCacheStorage() {
   const values = new Map();
@@ -32,6 +34,8 @@ export function createFakeDependencies(network) {
     getDeviceId: async () => network.url,
     tokenStorage: createFakeTokenStorage(),
     cacheStorage: createFakeCacheStorage(),
+    pushGateway: createWebSocketPushGateway(network.url),
+    notifications: createFakeNotifications(),
     geolocation: {
       getCurrentLocation: jest.fn(async () => ({
         status: 'available',

@@ -4,11 +4,12 @@ import { EventEmitter } from 'node:events';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { App } from '../../App';
+import { startAppProcess } from '../../src/services/appProcess';
 import { createFakeDependencies } from '../fakes/fakeDependencies';
 import { startNetwork } from './network';
 
-const networks = [];
-afterEach(() => networks.splice(0).forEach(network => network.stop()));
+const cleanups = [];
+afterEach(() => cleanups.splice(0).forEach(runCleanup => runCleanup()));
 
 /** Makes the mocked `addEventListener` of a React Native module subscribe to the returned emitter. */
 function connectEventEmitter(nativeModule) {
@@ -23,7 +24,8 @@ function connectEventEmitter(nativeModule) {
 /** Returns a phone on which `owner`, if given, is signed in. The app is not running yet. */
 export async function createPhone(owner?) {
   const network = await startNetwork();
-  networks.push(network);
+  let appProcess;
+  cleanups.push(() => appProcess?.stop(), network.stop);
   const dependencies = createFakeDependencies(network);
   const appStateEmitter = connectEventEmitter(AppState);
   const linkEmitter = connectEventEmitter(Linking);
@@ -36,6 +38,10 @@ export async function createPhone(owner?) {
     await act(async () => appStateEmitter.emit('change', appState));
   }
 
+  function renderApp() {
+    render(<App dependencies={dependencies} services={appProcess.services} />);
+  }
+
   return {
     ...dependencies,
     network,
@@ -44,10 +50,23 @@ export async function createPhone(owner?) {
     startApp(initialUrl = null) {
       AppState.currentState = 'active';
       Linking.getInitialURL.mockResolvedValue(initialUrl);
-      render(<App dependencies={dependencies} />);
+      appProcess = startAppProcess(dependencies);
+      renderApp();
     },
-    /** Unmounts the app. Only the phone's storage survives. */
-    terminateApp: () => screen.unmount(),
+    /** Ends the process. Only the phone's storage survives. */
+    terminateApp() {
+      screen.unmount();
+      appProcess.stop();
+    },
+    /** Unmounts the React tree and leaves the process running, as Android does. */
+    async destroyActivity() {
+      await setAppState('background');
+      screen.unmount();
+    },
+    async recreateActivity() {
+      renderApp();
+      await setAppState('active');
+    },
     /** Sends the app to the background and back, which refetches the visible data. */
     async resumeApp() {
       await setAppState('background');

@@ -1,0 +1,40 @@
+import { useAppDependencies } from '../context/AppDependenciesContext';
+import { useNotificationAvailability } from './useNotificationAvailability';
+import { useUpdateUser, useUser } from './useUser';
+
+interface EmailAlertSetting {
+  /** Undefined until the user has loaded. */
+  isEnabled: boolean | undefined;
+  /** Asks before it disables the only channel that works while the app is closed. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+  saveError: Error | null;
+}
+
+export function useEmailAlertSetting(): EmailAlertSetting {
+  const { systemUi } = useAppDependencies();
+  const availability = useNotificationAvailability();
+  const { data: user } = useUser();
+  const updateUser = useUpdateUser();
+
+  return {
+    isEnabled: updateUser.isPending
+      ? updateUser.variables.emailAlertsEnabled
+      : user?.emailAlertsEnabled,
+    async setEnabled(emailAlertsEnabled) {
+      const isConfirmed =
+        emailAlertsEnabled ||
+        availability === 'always' ||
+        (await systemUi.confirmAction({
+          title: 'Turn off email alerts?',
+          message:
+            "Email is the only way alerts reach this phone while Spokewatch is closed. Without it, you won't know that your bike was moved until you open the app.",
+          confirmLabel: 'Turn off',
+          isDestructive: true,
+        }));
+      if (isConfirmed) {
+        updateUser.mutate({ emailAlertsEnabled });
+      }
+    },
+    saveError: updateUser.error,
+  };
+}
