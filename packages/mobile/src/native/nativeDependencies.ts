@@ -1,4 +1,5 @@
 import type { AppDependencies } from '../dependencies/appDependencies';
+import { createWebSocketPushGateway } from '../services/webSocketPushGateway';
 import { BarChart } from './BarChart';
 import { createCacheStorage } from './cacheStorage';
 import { getDeviceId } from './deviceId';
@@ -9,6 +10,7 @@ import { MapMarker } from './map/MapMarker';
 import { MapPolyline } from './map/MapPolyline';
 import { MapView } from './map/MapView';
 import { createNetworkStatus } from './networkStatus';
+import { createNotifications } from './notifications';
 import { QrScanner } from './qrScanner/QrScanner';
 import { systemUi } from './systemUi';
 import { tokenStorage } from './tokenStorage';
@@ -24,6 +26,8 @@ export function createNativeDependencies(): AppDependencies {
     cacheStorage: createCacheStorage(),
     networkStatus: createNetworkStatus(),
     geolocation: createGeolocation(),
+    pushGateway: createWebSocketPushGateway(__API_URL__),
+    notifications: createNotifications(),
     systemUi,
     map: { MapView, MapMarker, MapCircle, MapPolyline },
     QrScanner,
