@@ -8,7 +8,6 @@ import {
   createTestBike,
   createTestOwner,
   ORIGIN,
-  runQuery,
 } from '../support/server';
 
 const RIDE_LABEL_PATTERN = /^Ride on/;
@@ -121,9 +120,7 @@ describe('the Rides list', () => {
 
   it("names an unpaired bike's ride for an owner who has another bike", async () => {
     const { owner, bike } = await createBikeWithRides({ nickname: 'Old bike' });
-    await runQuery(`UPDATE bikes SET state = 'unpaired' WHERE id = $1`, [
-      bike.id,
-    ]);
+    await owner.sendRequest('POST', `/bikes/${bike.id}/unpair`);
     await createTestBike({ owner });
 
     await openRides(owner);
