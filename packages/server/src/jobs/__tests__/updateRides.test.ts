@@ -1,5 +1,12 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
-import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import {
+  afterAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 import {
   createPosition,
   createTestBike,
@@ -19,6 +26,8 @@ import { updateRides } from '../updateRides';
 const server = await startTestServer();
 const { clock } = server;
 afterAll(server.stop);
+// Each test starts on a whole hour, where a backlog's update is due without a delay.
+beforeEach(() => clock.advanceTime(HOUR_MS - (clock.nowMs % HOUR_MS)));
 
 /** By default, 3 km in 10 minutes, as 61 positions. */
 function createPastTrip(startAgeMinutes, options?) {
@@ -152,10 +161,7 @@ describe('recording a ride', () => {
   it('records a ride that was in progress when its bike was unpaired', async () => {
     const { owner, tracker, bike } = await createTestBike(server);
     await tracker.sendPositions(...createPastTrip(10));
-    await server.pool.query(
-      `UPDATE bikes SET state = 'unpaired' WHERE id = $1`,
-      [bike.id]
-    );
+    await owner.api.post(`/bikes/${bike.id}/unpair`).expect(204);
 
     await runJobAfter(5 * MINUTE_MS);
 
@@ -208,6 +214,27 @@ describe('recording a ride', () => {
 
     expect(rows).toEqual([
       { started_at: trip[0].ts, due_at: clock.getTimestamp(5 * MINUTE_MS) },
+    ]);
+  });
+
+  it('recomputes a past ride that arrives in several reports once in 2 seconds', async () => {
+    const testBike = await createTestBike(server);
+    const trip = createPastTrip(60);
+    clock.advanceTime(SECOND_MS);
+    await recordPositions(server, testBike, trip.slice(0, 21));
+
+    const ridesBeforeInterval = await recordPositions(
+      server,
+      testBike,
+      trip.slice(21)
+    );
+    await runJobAfter(SECOND_MS);
+
+    expect(ridesBeforeInterval).toMatchObject([
+      { distanceKm: expect.closeTo(1) },
+    ]);
+    expect(await fetchRides(testBike.owner)).toMatchObject([
+      { distanceKm: expect.closeTo(3) },
     ]);
   });
 

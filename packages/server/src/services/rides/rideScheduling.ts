@@ -1,7 +1,7 @@
 // Tells the ride job which positions have changed. This runs in every ingest
 // transaction, so a parked bike or a continuing ride causes no SQL statement.
 
-import { MINUTE_MS } from '@spokewatch/shared';
+import { MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
 import type pg from 'pg';
 import { enqueueJob } from '../db/jobQueue';
 import type { BikeFixes } from '../tracking/positionQueries';
@@ -21,6 +21,8 @@ import { mergeNearbyIntervals } from './rideIntervals';
 
 /** Covers the time until the ingest transaction commits, and clock skew between server processes. */
 const CLOCK_MARGIN_MS = MINUTE_MS;
+/** A past ride that arrives in many reports is recomputed once in this time, instead of once for each report. */
+const BACKLOG_UPDATE_INTERVAL_MS = 2 * SECOND_MS;
 
 /** The fixes of one report, oldest first, with the bike's state from before that report. */
 export interface IngestedFixes extends BikeFixes {
@@ -29,25 +31,23 @@ export interface IngestedFixes extends BikeFixes {
   previousRideActivity: RideActivity;
 }
 
-/** A run gets a pending update when it starts and when it becomes a ride. The job keeps it until the run's idle deadline. */
-function hasPendingUpdate(
-  previousRun: RideActivity,
-  run: RideActivity,
-  nowMs: number
-): boolean {
-  return (
-    previousRun !== null &&
-    previousRun.startMs === run?.startMs &&
-    isRideActive(previousRun) === isRideActive(run) &&
-    nowMs < getIdleDeadlineMs(previousRun) - CLOCK_MARGIN_MS
-  );
+interface RunChanges {
+  /** The runs that a report starts, ends, or extends after the job may have recorded them. */
+  changedRuns: RideInterval[];
+  /** Whether the run from before the report is still the current one. */
+  isSameRun: boolean;
 }
 
-/** Returns the runs that the report's new fixes start, end, or extend after the job may have recorded them. */
-function listChangedRuns(
+interface UpdatePlan {
+  updates: PendingUpdate[];
+  /** Null if the job's scheduled runs suffice. */
+  jobDelayMs: number | null;
+}
+
+function findRunChanges(
   { fixes, previousLatestFixMs, previousRideActivity }: IngestedFixes,
   nowMs: number
-): RideInterval[] {
+): RunChanges {
   const runByStartMs = new Map<number, RideInterval>();
   let activity = previousRideActivity;
   let latestFixMs = previousLatestFixMs;
@@ -65,9 +65,19 @@ function listChangedRuns(
     activity = state;
     latestFixMs = fix.timestampMs;
   }
-  return hasPendingUpdate(previousRideActivity, activity, nowMs)
-    ? []
-    : [...runByStartMs.values()];
+
+  const isSameRun =
+    previousRideActivity !== null &&
+    previousRideActivity.startMs === activity?.startMs;
+  // A run gets a pending update when it starts and when it becomes a ride. The job keeps it until the run's idle deadline.
+  const hasPendingUpdate =
+    isSameRun &&
+    isRideActive(previousRideActivity) === isRideActive(activity) &&
+    nowMs < getIdleDeadlineMs(previousRideActivity) - CLOCK_MARGIN_MS;
+  return {
+    changedRuns: hasPendingUpdate ? [] : [...runByStartMs.values()],
+    isSameRun,
+  };
 }
 
 /** A late stationary fix counts too: it can interrupt the run that started a ride. */
@@ -80,39 +90,44 @@ function listLateFixIntervals({
     .map(fix => ({ startMs: fix.timestampMs, endMs: fix.timestampMs }));
 }
 
-function createPendingUpdates(
-  report: IngestedFixes,
-  nowMs: number
-): PendingUpdate[] {
+function planUpdates(report: IngestedFixes, nowMs: number): UpdatePlan {
   const { bikeId, fixes, previousLatestFixMs } = report;
-  const intervals = [
-    ...listLateFixIntervals(report),
-    ...listChangedRuns(report, nowMs),
-  ];
+  const { changedRuns, isSameRun } = findRunChanges(report, nowMs);
+  const intervals = [...listLateFixIntervals(report), ...changedRuns];
+
   // A tracker whose clock is ahead can show that a ride is over before the server's clock does.
   const bikeTimeMs = Math.max(
     nowMs,
     previousLatestFixMs,
     fixes.at(-1)?.timestampMs ?? 0
   );
-  const dueIntervals = intervals.filter(
+  const pastIntervals = intervals.filter(
     interval => getIdleDeadlineMs(interval) <= bikeTimeMs
   );
   const recentIntervals = intervals.filter(
     interval => getIdleDeadlineMs(interval) > bikeTimeMs
   );
-  return [
-    ...mergeNearbyIntervals(dueIntervals).map(interval => ({
-      ...interval,
-      bikeId,
-      dueMs: nowMs - CLOCK_MARGIN_MS,
-    })),
-    ...mergeNearbyIntervals(recentIntervals).map(interval => ({
-      ...interval,
-      bikeId,
-      dueMs: getIdleDeadlineMs(interval),
-    })),
-  ];
+
+  const continuesBacklog = isSameRun && changedRuns.length > 0;
+  const dueMs = continuesBacklog
+    ? Math.ceil(nowMs / BACKLOG_UPDATE_INTERVAL_MS) * BACKLOG_UPDATE_INTERVAL_MS
+    : nowMs - CLOCK_MARGIN_MS;
+
+  return {
+    updates: [
+      ...mergeNearbyIntervals(pastIntervals).map(interval => ({
+        ...interval,
+        bikeId,
+        dueMs,
+      })),
+      ...mergeNearbyIntervals(recentIntervals).map(interval => ({
+        ...interval,
+        bikeId,
+        dueMs: getIdleDeadlineMs(interval),
+      })),
+    ],
+    jobDelayMs: pastIntervals.length > 0 ? Math.max(0, dueMs - nowMs) : null,
+  };
 }
 
 /** Called in the ingest transaction, with the trackers locked and the fixes stored. */
@@ -121,14 +136,12 @@ export async function scheduleRideUpdates(
   reports: IngestedFixes[],
   now: Date
 ): Promise<void> {
-  const nowMs = now.getTime();
-  const updates = reports.flatMap(report =>
-    createPendingUpdates(report, nowMs)
-  );
+  const plans = reports.map(report => planUpdates(report, now.getTime()));
+  const updates = plans.flatMap(plan => plan.updates);
   if (updates.length > 0) {
     await insertPendingUpdates(client, updates);
   }
-  if (updates.some(update => update.dueMs <= nowMs)) {
-    await enqueueJob(client, 'updateRides');
+  for (const delayMs of new Set(plans.flatMap(plan => plan.jobDelayMs ?? []))) {
+    await enqueueJob(client, 'updateRides', delayMs);
   }
 }
