@@ -73,3 +73,7 @@ export function requestStatusChange(server, bikeCase, status, outcome?) {
     .patch(`/partner/cases/${bikeCase.id}`)
     .send({ status, outcome });
 }
+
+export function unpairBike(owner, bike) {
+  return owner.api.post(`/bikes/${bike.id}/unpair`).expect(204);
+}

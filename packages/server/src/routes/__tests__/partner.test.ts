@@ -14,6 +14,7 @@ import {
   createTestCase,
   requestCase,
   requestStatusChange,
+  unpairBike,
 } from '../../../test/insuranceFactories';
 import { startTestServer } from '../../../test/testServer';
 
@@ -50,15 +51,6 @@ async function createClosedCase(outcome) {
     outcome
   ).expect(200);
   return testCase;
-}
-
-async function unpairBike(_owner, bike) {
-  await server.pool.query(`UPDATE bikes SET state = 'unpaired' WHERE id = $1`, [
-    bike.id,
-  ]);
-  await server.pool.query(`UPDATE trackers SET locked = true WHERE id = $1`, [
-    bike.trackerId,
-  ]);
 }
 
 describe('partner authentication', () => {

@@ -16,6 +16,7 @@ import {
   requestPayment,
   requestQuote,
   startCheckout,
+  unpairBike,
 } from '../../../test/insuranceFactories';
 import { startTestServer } from '../../../test/testServer';
 
@@ -34,13 +35,6 @@ function signInAt(timestamp, owner) {
 
 async function listPolicies(owner) {
   return (await owner.api.get('/policies').expect(200)).body.items;
-}
-
-function unpairBike(_owner, bike) {
-  return server.pool.query(
-    `UPDATE bikes SET state = 'unpaired' WHERE id = $1`,
-    [bike.id]
-  );
 }
 
 describe('POST /policies/quote', () => {
