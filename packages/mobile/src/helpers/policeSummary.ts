@@ -22,13 +22,13 @@ function listPositionLines(position: Position | null): string[] {
   if (!position) {
     return ['Last GPS position: not available'];
   }
-  const accuracyText = position.accuracyM
-    ? ` (within ${formatDistance(position.accuracyM)})`
-    : '';
-  return [
-    `Last GPS position: ${formatCoordinates(position)}${accuracyText}`,
+  const lines = [
+    `Last GPS position: ${formatCoordinates(position)}`,
     `Recorded: ${formatZonedTime(position.ts)}`,
   ];
+  return position.accuracyM
+    ? [...lines, `Accuracy: about ${formatDistance(position.accuracyM)}`]
+    : lines;
 }
 
 export function formatPoliceSummary(

@@ -130,7 +130,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="ReportStolen"
               component={ReportStolenScreen}
-              options={{ title: 'Report stolen' }}
+              options={{
+                title:
+                  selectedBike.state === 'stolen'
+                    ? 'Theft case'
+                    : 'Report stolen',
+              }}
             />
             <Stack.Screen name="Assistance" component={AssistanceScreen} />
             <Stack.Screen

@@ -84,6 +84,29 @@ describe('acceptance check 9: Theft report with cover', () => {
 
     await waitFor(() => expect(queryMapStolenNotice()).toBeOnTheScreen());
   });
+
+  it('disables Unpair, with the reason', async () => {
+    const { phone } = await reportInsuredBike();
+    phone.terminateApp();
+    phone.startApp();
+
+    await pressButton('Profile');
+
+    expect(
+      await screen.findByText(/until its theft case is closed/)
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Unpair this bike' })
+    ).toBeDisabled();
+  });
+
+  it('refuses a direct call to unpair', async () => {
+    const { owner, bike } = await reportInsuredBike();
+
+    await expect(
+      owner.sendRequest('POST', `/bikes/${bike.id}/unpair`)
+    ).rejects.toThrow(/409.*theft_case_open/);
+  });
 });
 
 describe('the theft report form', () => {

@@ -3,14 +3,11 @@
 import { useNavigation } from '@react-navigation/native';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactElement, useState } from 'react';
-import { useSelectedBike } from '../../context/SelectedBikeContext';
 import { type AssistanceKind, isCaseOpen } from '../../helpers/cases';
+import { useAssistanceLocation } from '../../hooks/useAssistanceLocation';
 import type { CaseFlow } from '../../hooks/useCaseFlow';
 import type { CaseFormValues } from '../../hooks/useCaseForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useLatestPosition } from '../../hooks/useLatestPosition';
-import { usePhoneLocation } from '../../hooks/usePhoneLocation';
-import { usePickedLocation } from '../../hooks/usePickedLocation';
 import { AppText } from '../base/AppText';
 import { Button } from '../base/Button';
 import { ErrorNotice } from '../base/ErrorNotice';
@@ -18,25 +15,11 @@ import { FormField } from '../base/FormField';
 import { Notice } from '../base/Notice';
 import { AssistanceKindAdvice } from './AssistanceKindAdvice';
 import { AssistanceKindPicker } from './AssistanceKindPicker';
-import { BikePositionPreview } from './BikePositionPreview';
-import { LocationSection } from './LocationSection';
+import { AssistanceLocationSection } from './AssistanceLocationSection';
 import { NotesField } from './NotesField';
-import { PhoneLocationStatus } from './PhoneLocationStatus';
 
 interface AssistanceFormProps {
   flow: CaseFlow;
-}
-
-function getLocationAdvice(
-  kind: AssistanceKind | null,
-  hasBikePosition: boolean
-): string {
-  if (!hasBikePosition) {
-    return 'Choose where you are on the map.';
-  }
-  return kind === 'theft_assist'
-    ? "We can send your bike's last location instead, but a thief may have moved it. Check that it's where you are."
-    : "We can send your bike's last location instead.";
 }
 
 export function AssistanceForm({ flow }: AssistanceFormProps): ReactElement {
@@ -47,18 +30,8 @@ export function AssistanceForm({ flow }: AssistanceFormProps): ReactElement {
     bikeCase => bikeCase.kind === kind && isCaseOpen(bikeCase)
   );
 
-  const { phoneLocation, requestPhoneLocation } = usePhoneLocation();
-  const bikePosition =
-    useLatestPosition(useSelectedBike().id).data?.position ?? undefined;
-  const hasPhoneLocation = phoneLocation.status === 'available';
-  const fallbackPosition =
-    hasPhoneLocation || phoneLocation.status === 'pending'
-      ? undefined
-      : bikePosition;
-  const defaultLocation = hasPhoneLocation
-    ? phoneLocation.location
-    : fallbackPosition;
-  const location = usePickedLocation().pickedLocation ?? defaultLocation;
+  const assistanceLocation = useAssistanceLocation();
+  const { location } = assistanceLocation;
 
   function submitRequest(values: CaseFormValues): void {
     if (kind && location) {
@@ -82,24 +55,10 @@ export function AssistanceForm({ flow }: AssistanceFormProps): ReactElement {
           }}
         />
       )}
-      <LocationSection
-        title="Where are you?"
-        defaultLocation={defaultLocation}
-        resetLabel={
-          hasPhoneLocation
-            ? "Use my phone's location"
-            : "Use my bike's location"
-        }
-      >
-        <PhoneLocationStatus
-          phoneLocation={phoneLocation}
-          advice={getLocationAdvice(kind, bikePosition !== undefined)}
-          onRetry={requestPhoneLocation}
-        />
-        {fallbackPosition && (
-          <BikePositionPreview position={fallbackPosition} />
-        )}
-      </LocationSection>
+      <AssistanceLocationSection
+        assistanceLocation={assistanceLocation}
+        isTheft={kind === 'theft_assist'}
+      />
       <FormField
         control={flow.form.control}
         name="callbackPhone"

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useSelectedBike } from '../../context/SelectedBikeContext';
 import type { AssistanceKind } from '../../helpers/cases';
 import { Notice } from '../base/Notice';
-import { EmergencyCallNotice } from './EmergencyCallNotice';
+import { EmergencyCallCard } from './EmergencyCallCard';
 
 interface AssistanceKindAdviceProps {
   kind: AssistanceKind | null;
@@ -20,10 +20,7 @@ export function AssistanceKindAdvice({
 
   if (kind === 'accident') {
     return (
-      <EmergencyCallNotice
-        tone="warning"
-        message="If anyone is hurt, call the emergency services first. This request doesn't reach them."
-      />
+      <EmergencyCallCard message="If anyone is hurt, call the emergency services first." />
     );
   }
   if (kind === 'theft_assist' && bike.state !== 'stolen') {

@@ -8,7 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 
-const RECOVERY_BENEFIT = "A recovery team looks for your bike if it's stolen";
+const RECOVERY_BENEFIT = 'A recovery team for a stolen bike';
 
 export const BENEFITS_BY_LEVEL: Record<PolicyLevel, string[]> = {
   theft: [RECOVERY_BENEFIT],

@@ -7,7 +7,7 @@ import { ScrollScreen } from '../../components/base/ScrollScreen';
 import { AssistanceForm } from '../../components/cases/AssistanceForm';
 import { CaseHistory } from '../../components/cases/CaseHistory';
 import { CaseOverview } from '../../components/cases/CaseOverview';
-import { EmergencyCallNotice } from '../../components/cases/EmergencyCallNotice';
+import { EmergencyCallCard } from '../../components/cases/EmergencyCallCard';
 import { InsuranceUpsell } from '../../components/insurance/InsuranceUpsell';
 import { ASSISTANCE_KINDS } from '../../helpers/cases';
 import { useCaseFlow } from '../../hooks/useCaseFlow';
@@ -18,7 +18,7 @@ export function AssistanceScreen(): ReactElement {
   // The key starts each view at the top.
   return (
     <ScrollScreen key={flow.view} onRefresh={flow.refreshData}>
-      <EmergencyCallNotice message="Is anyone hurt or in danger?" />
+      <EmergencyCallCard message="Is anyone hurt or in danger?" />
       {flow.view === 'fallback' && (
         <QueryFallback query={flow.casesQuery} subject="your requests" />
       )}

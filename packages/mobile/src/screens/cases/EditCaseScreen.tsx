@@ -1,6 +1,6 @@
 // Edits the police report number and the notes of an open case.
 
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/base/Button';
 import { ErrorNotice } from '../../components/base/ErrorNotice';
 import { ScrollScreen } from '../../components/base/ScrollScreen';
@@ -8,12 +8,11 @@ import { NotesField } from '../../components/cases/NotesField';
 import { PoliceRefField } from '../../components/cases/PoliceRefField';
 import { useCaseForm } from '../../hooks/useCaseForm';
 import { useUpdateCase } from '../../hooks/useCases';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useCloseOnSave } from '../../hooks/useCloseOnSave';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function EditCaseScreen({
-  navigation,
   route,
 }: RootScreenProps<'EditCase'>): ReactElement {
   const { bikeCase } = route.params;
@@ -21,12 +20,10 @@ export function EditCaseScreen({
   const form = useCaseForm(bikeCase);
   const updateCase = useUpdateCase(bikeCase.id);
 
-  useDiscardConfirmation(form.formState.isDirty && !updateCase.isSuccess);
-  useEffect(() => {
-    if (updateCase.isSuccess) {
-      navigation.goBack();
-    }
-  }, [updateCase.isSuccess, navigation]);
+  useCloseOnSave({
+    isDirty: form.formState.isDirty,
+    isSaved: updateCase.isSuccess,
+  });
 
   return (
     <ScrollScreen>
