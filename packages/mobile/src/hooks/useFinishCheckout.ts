@@ -14,7 +14,8 @@ export function useFinishCheckout(bike: Bike | undefined): () => void {
   const [, setSelectedBikeId] = usePreference('selectedBikeId');
   const upsellRouteName = useNavigationState(
     state =>
-      state.routes.find(({ name }) => UPSELL_ROUTE_NAMES.includes(name))?.name
+      state.routes.filter(({ name }) => UPSELL_ROUTE_NAMES.includes(name)).pop()
+        ?.name
   );
 
   return () => {
