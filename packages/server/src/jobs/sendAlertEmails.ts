@@ -20,8 +20,9 @@ export async function sendAlertEmails(
   await deleteUnneededEmails(pool, now);
   const ownerIds = await listOwnerIdsWithDueEmail(pool, now);
 
+  let hasSentEmail = false;
   for (let index = 0; index < ownerIds.length; index += EMAIL_CONCURRENCY) {
-    await Promise.all(
+    const results = await Promise.all(
       ownerIds
         .slice(index, index + EMAIL_CONCURRENCY)
         .map(ownerId =>
@@ -30,8 +31,9 @@ export async function sendAlertEmails(
           )
         )
     );
+    hasSentEmail ||= results.includes(true);
   }
-  if (ownerIds.length > 0) {
+  if (hasSentEmail) {
     // Sends the alerts that become due while these owners are rate limited.
     await enqueueJob(pool, 'sendAlertEmails', MIN_EMAIL_INTERVAL_MS);
   }

@@ -110,6 +110,24 @@ describe('sendAlertEmails', () => {
     ]);
   });
 
+  it('names a moved alert in the subject', async () => {
+    const { owner, tracker } = await createBikeWithAlert();
+    await tracker.sendReport({
+      events: [
+        {
+          type: 'moved',
+          ts: clock.getTimestamp(SECOND_MS),
+          lat: 52.1,
+          lon: 5.12,
+        },
+      ],
+    });
+
+    await runTaskAfter(MINUTE_MS);
+
+    expect(listSubjects(owner)).toEqual(['Blue bike was moved, and 1 more']);
+  });
+
   it('sends the email once the mail server is back', async () => {
     const { owner } = await createBikeWithAlert();
     smtpServer.setAvailable(false);

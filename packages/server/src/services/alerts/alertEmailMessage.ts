@@ -22,11 +22,13 @@ export function createAlertEmailMessage(
   recipient: string,
   alerts: Alert[]
 ): MailMessage | null {
-  const [firstAlert] = alerts;
-  if (!firstAlert) {
+  // A possible theft must not be hidden behind the subject of a routine alert.
+  const subjectAlert =
+    alerts.find(({ event }) => event.type === 'moved') ?? alerts[0];
+  if (!subjectAlert) {
     return null;
   }
-  const title = formatAlertTitle(firstAlert);
+  const title = formatAlertTitle(subjectAlert);
   return {
     to: recipient,
     subject:

@@ -10,16 +10,19 @@ import {
 
 export const MIN_EMAIL_INTERVAL_MS = MINUTE_MS;
 
-/** Sends one email with all of the owner's waiting alerts, unless one was sent in the last MIN_EMAIL_INTERVAL_MS. */
+/**
+ * Sends one email with all of the owner's waiting alerts, unless one was sent
+ * in the last MIN_EMAIL_INTERVAL_MS. Returns whether it sent an email.
+ */
 export async function emailWaitingAlerts(
   { pool, clock, mailer }: ServerDependencies,
   ownerId: string
-): Promise<void> {
+): Promise<boolean> {
   const now = clock.getCurrentTime();
   const nextEmailAt = new Date(now.getTime() + MIN_EMAIL_INTERVAL_MS);
   const recipient = await claimAlertEmail(pool, ownerId, now, nextEmailAt);
   if (recipient === undefined) {
-    return;
+    return false;
   }
 
   let isSent = false;
@@ -31,6 +34,7 @@ export async function emailWaitingAlerts(
       isSent = true;
       await deletePendingEmails(pool, alerts);
     }
+    return isSent;
   } finally {
     if (!isSent) {
       await releaseAlertEmailClaim(pool, ownerId, nextEmailAt);

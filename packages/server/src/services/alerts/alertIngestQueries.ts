@@ -55,6 +55,8 @@ export async function insertEnabledAlerts(
   sentAt: Date,
   emailDueAt: Date
 ): Promise<OwnerAlert[]> {
+  // The planner assumes 100 events, and without this filter it scans all of bikes.
+  const bikeIds = [...new Set(events.map(event => event.bikeId))];
   const { rows } = await client.query<AlertRow>({
     name: 'insertEnabledAlerts',
     text: `WITH inserted AS (
@@ -64,7 +66,7 @@ export async function insertEnabledAlerts(
              FROM ROWS FROM (json_to_recordset($1) AS (
                     "bikeId" uuid, type text, "timestampMs" float8, lat float8, lon float8,
                     "speedKmh" float8, "geofenceId" uuid)) WITH ORDINALITY AS event
-             JOIN bikes ON bikes.id = "bikeId"
+             JOIN bikes ON bikes.id = "bikeId" AND bikes.id = ANY($4)
              LEFT JOIN geofences ON geofences.id = "geofenceId"
              WHERE CASE event.type
                      WHEN 'speed' THEN speed_alert_enabled
@@ -80,9 +82,9 @@ export async function insertEnabledAlerts(
              SELECT bike_id, id, $3 FROM inserted
            )
            SELECT ${ALERT_COLUMNS}
-           FROM inserted AS alerts JOIN bikes ON bikes.id = alerts.bike_id
+           FROM inserted AS alerts JOIN bikes ON bikes.id = alerts.bike_id AND bikes.id = ANY($4)
            ORDER BY alerts.sequence_number`,
-    values: [JSON.stringify(events), sentAt, emailDueAt],
+    values: [JSON.stringify(events), sentAt, emailDueAt, bikeIds],
   });
   return rows.map(convertRowToOwnerAlert);
 }
