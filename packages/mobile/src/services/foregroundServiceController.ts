@@ -12,6 +12,8 @@ export function startForegroundServiceController(
 ): Unsubscribe {
   // Null while unknown: Android can restart the process with the service already running.
   let isRunning: boolean | null = null;
+  // Transitions are chained, so that a stop never precedes a start that is still in progress.
+  let lastTransition = Promise.resolve();
 
   function updateService(): void {
     const { isRestored, token } = sessionStore.getState();
@@ -28,13 +30,12 @@ export function startForegroundServiceController(
       return;
     }
     isRunning = shouldRun;
-    const transition = shouldRun
-      ? foregroundService.start()
-      : foregroundService.stop();
-    transition.catch(error => {
-      isRunning = null;
-      logNotificationError(error);
-    });
+    lastTransition = lastTransition
+      .then(shouldRun ? foregroundService.start : foregroundService.stop)
+      .catch(error => {
+        isRunning = null;
+        logNotificationError(error);
+      });
   }
 
   const subscriptions = [

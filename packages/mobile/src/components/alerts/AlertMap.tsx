@@ -2,7 +2,7 @@
 
 import type { TrackerEvent } from '@spokewatch/shared';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useAppDependencies } from '../../context/AppDependenciesContext';
 import { createRegionAround } from '../../helpers/mapRegions';
 import { StateMessage } from '../base/StateMessage';
@@ -11,10 +11,13 @@ import { APPEARANCE_BY_EVENT_TYPE } from './alertAppearance';
 
 interface AlertMapProps {
   event: TrackerEvent;
+  /** Further map overlays. */
+  children: ReactNode;
 }
 
 export function AlertMap({
   event: { id, type, lat, lon },
+  children,
 }: AlertMapProps): ReactElement {
   const { MapView, MapMarker } = useAppDependencies().map;
   const { icon, tone } = APPEARANCE_BY_EVENT_TYPE[type];
@@ -36,6 +39,7 @@ export function AlertMap({
       accessibilityLabel="Map of the alert"
       initialRegion={createRegionAround({ lat, lon })}
     >
+      {children}
       <MapMarker location={{ lat, lon }} accessibilityLabel="Where it happened">
         <MarkerSymbol
           icon={icon}

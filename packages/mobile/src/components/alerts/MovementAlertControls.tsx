@@ -18,7 +18,8 @@ import { SwitchRow } from '../base/SwitchRow';
 const SUPPRESS_ROW = {
   icon: UserRoundCheck,
   title: "It's me",
-  description: `Pause the alert until you ride off, or for ${MOVED_ALERT_SUPPRESSION_MINUTES} minutes`,
+  description: `No alert until you ride off, for up to ${MOVED_ALERT_SUPPRESSION_MINUTES} minutes`,
+  value: 'Pause',
 };
 const RESUME_ROW = { icon: ShieldCheck, title: 'Resume alert now' };
 

@@ -6,6 +6,7 @@ import { AlertBikeActions } from '../../components/alerts/AlertBikeActions';
 import { AlertMap } from '../../components/alerts/AlertMap';
 import { AlertSummary } from '../../components/alerts/AlertSummary';
 import { Screen } from '../../components/base/Screen';
+import { GeofenceOutlines } from '../../components/geofences/GeofenceOutlines';
 import { useMarkAlertRead } from '../../hooks/useAlerts';
 import { useBikes } from '../../hooks/useBikes';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
@@ -24,7 +25,9 @@ export function AlertDetailScreen({
   return (
     <Screen>
       <View style={styles.map}>
-        <AlertMap event={alert.event} />
+        <AlertMap event={alert.event}>
+          {bike && <GeofenceOutlines bikeId={bike.id} />}
+        </AlertMap>
       </View>
       <ScrollView
         alwaysBounceVertical={false}
