@@ -5,6 +5,7 @@ import { createExpressApp } from './app';
 import type { ServerDependencies } from './dependencies';
 import { closeHttpServer, listenOnPort } from './services/network';
 import { startPushServer } from './services/push/pushServer';
+import { startTeltonikaListener } from './services/teltonika/teltonikaListener';
 import { createReportIngestor } from './services/tracking/reportIngestor';
 
 // Longer than the 60 s idle timeout of common proxies, so that the proxy is the side that closes.
@@ -26,11 +27,19 @@ export async function startListeners(
     createExpressApp(dependencies, ingestor)
   );
   const pushServer = await startPushServer(dependencies, httpServer);
+  const teltonikaListener = await startTeltonikaListener(
+    dependencies,
+    ingestor
+  );
   const httpPort = await listenOnPort(httpServer, config.PORT, config.HOST);
   return {
     httpPort,
     async close() {
-      await Promise.all([pushServer.close(), closeHttpServer(httpServer)]);
+      await Promise.all([
+        pushServer.close(),
+        teltonikaListener?.close(),
+        closeHttpServer(httpServer),
+      ]);
     },
   };
 }
