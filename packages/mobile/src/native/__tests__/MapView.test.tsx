@@ -1,4 +1,5 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
+import { useIsFocused } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, useImperativeHandle } from 'react';
 import { Platform, View } from 'react-native';
@@ -7,6 +8,10 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { MapView } from '../map/MapView';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
 jest.mock('react-native-maps', () => jest.fn());
 jest.mock('../../context/AppThemeContext', () => ({ useAppTheme: jest.fn() }));
 
@@ -86,8 +91,14 @@ function switchToDarkTheme() {
   screen.rerender(<TestMap />);
 }
 
+function setScreenFocus(isFocused) {
+  useIsFocused.mockReturnValue(isFocused);
+  screen.rerender(<TestMap />);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
+  useIsFocused.mockReturnValue(true);
   NativeMapView.mockImplementation(FakeNativeMapView);
   useAppTheme.mockReturnValue({ isDark: false });
 });
@@ -214,6 +225,39 @@ describe('theme', () => {
     loadMap();
 
     expect(getRequestedRegions()).toEqual([NATIVE_CORK]);
+  });
+});
+
+describe('screen focus', () => {
+  it('keeps the native map when the screen loses focus', () => {
+    renderLoadedMap();
+    const previousNativeMap = getNativeMap();
+
+    setScreenFocus(false);
+
+    const isRecreated = getNativeMap() !== previousNativeMap;
+    expect(isRecreated).toBe(false);
+  });
+
+  it('recreates the native map on refocus on Android only', () => {
+    renderLoadedMap();
+    const previousNativeMap = getNativeMap();
+
+    setScreenFocus(false);
+    setScreenFocus(true);
+
+    const isRecreated = getNativeMap() !== previousNativeMap;
+    expect(isRecreated).toBe(Platform.OS === 'android');
+  });
+
+  it("passes the user's region as initialRegion on refocus", () => {
+    renderLoadedMap();
+    dragMapTo(NATIVE_CORK);
+
+    setScreenFocus(false);
+    setScreenFocus(true);
+
+    expect(getNativeMap()).toHaveProp('initialRegion', NATIVE_CORK);
   });
 });
 

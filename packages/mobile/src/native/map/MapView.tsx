@@ -6,18 +6,14 @@ import {
   useImperativeHandle,
   useState,
 } from 'react';
-import {
-  type GestureResponderEvent,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import NativeMapView, { type Details, type Region } from 'react-native-maps';
 import { useAppTheme } from '../../context/AppThemeContext';
 import type { MapViewProps } from '../../dependencies/map';
 import { convertFromLatLng, convertToNativeRegion } from './coordinates';
 import { createMapCamera } from './mapCamera';
 import { useMapPadding } from './useMapPadding';
+import { useNativeMapKey } from './useNativeMapKey';
 
 export function MapView({
   ref,
@@ -31,6 +27,7 @@ export function MapView({
   children,
 }: MapViewProps): ReactElement {
   const colorScheme = useAppTheme().isDark ? 'dark' : 'light';
+  const nativeMapKey = useNativeMapKey(colorScheme);
   const mapPadding = useMapPadding(paddingTop, paddingBottom);
   const [camera] = useState(() => createMapCamera(initialRegion));
   const [height, setHeight] = useState(0);
@@ -60,13 +57,13 @@ export function MapView({
 
   const nativeMap = (
     <NativeMapView
-      // Android reads userInterfaceStyle only when it creates the view.
-      key={Platform.OS === 'android' ? colorScheme : undefined}
+      key={nativeMapKey}
       ref={camera.setNativeMap}
       accessibilityLabel={accessibilityLabel}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={colorScheme}
-      initialRegion={convertToNativeRegion(initialRegion)}
+      // A recreated native map starts at the region of the previous one.
+      initialRegion={convertToNativeRegion(camera.getRegion())}
       mapPadding={mapPadding}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

@@ -12,6 +12,7 @@ import {
 const ANIMATION_DURATION_MS = 400;
 
 export interface MapCamera extends MapHandle {
+  getRegion(): MapRegion;
   setNativeMap(nativeMap: NativeMapView | null): void;
   /** `visibleHeight` is the height of the map minus its padding. */
   setVisibleHeight(visibleHeight: number): void;
@@ -54,6 +55,7 @@ export function createMapCamera(initialRegion: MapRegion): MapCamera {
         applyRegion(ANIMATION_DURATION_MS);
       }
     },
+    getRegion: () => region,
     setNativeMap(nextNativeMap) {
       nativeMap = nextNativeMap;
       isMapReady = false;
