@@ -72,22 +72,23 @@ async function showAlert(alert: Alert): Promise<void> {
       importance: ALERT_CHANNEL.importance,
       sound: ALERT_CHANNEL.sound,
     },
-    ios: { sound: 'default' },
+    // A displayed alert is acknowledged and not emailed, so a Focus mode must not silence it.
+    ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
   });
 }
 
 function createForegroundService(): ForegroundService {
   // React Native runs timers in the background only while a headless task, such as this one, is pending.
+  let task = Promise.resolve();
   let finishTask: (() => void) | undefined;
-  notifee.registerForegroundService(
-    () =>
-      new Promise(resolve => {
-        finishTask = resolve;
-      })
-  );
+  notifee.registerForegroundService(() => task);
 
   return {
     async start() {
+      // Created here, because notifee delays its first call of the runner by 500 ms, which can be after `stop`.
+      task = new Promise(resolve => {
+        finishTask = resolve;
+      });
       await notifee.createChannel(SERVICE_CHANNEL);
       await notifee.displayNotification({
         id: SERVICE_CHANNEL.id,

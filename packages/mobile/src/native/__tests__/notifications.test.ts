@@ -18,6 +18,10 @@ async function displayAlert(fields = {}) {
   return notifee.displayNotification.mock.lastCall[0];
 }
 
+async function isPending(promise) {
+  return (await Promise.race([promise, 'pending'])) === 'pending';
+}
+
 describe('showAlert', () => {
   it('displays a pressable notification on the channel that it creates', async () => {
     expect(await displayAlert()).toMatchObject({
@@ -28,6 +32,10 @@ describe('showAlert', () => {
         pressAction: { id: 'default' },
       },
     });
+  });
+
+  it('uses the time-sensitive interruption level of iOS', async () => {
+    expect((await displayAlert()).ios.interruptionLevel).toBe('timeSensitive');
   });
 
   it('reuses the notification id for a repeat of one type', async () => {
@@ -130,9 +138,29 @@ describe('foregroundService', () => {
     });
   });
 
+  it('keeps its headless task pending while it runs', async () => {
+    const { foregroundService } = createNotifications();
+    const [runTask] = notifee.registerForegroundService.mock.lastCall;
+
+    await foregroundService.start();
+
+    expect(await isPending(runTask())).toBe(true);
+  });
+
+  it('finishes a headless task that starts after stop', async () => {
+    const { foregroundService } = createNotifications();
+    const [runTask] = notifee.registerForegroundService.mock.lastCall;
+
+    await foregroundService.start();
+    await foregroundService.stop();
+
+    expect(await isPending(runTask())).toBe(false);
+  });
+
   it('ends the service and its headless task in stop', async () => {
     const { foregroundService } = createNotifications();
     const [runTask] = notifee.registerForegroundService.mock.lastCall;
+    await foregroundService.start();
     const task = runTask();
 
     await foregroundService.stop();
