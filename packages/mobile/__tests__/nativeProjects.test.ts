@@ -75,6 +75,26 @@ describe('the iOS project', () => {
     expect(infoPlist).toContain(`<string>${URL_SCHEME}</string>`);
   });
 
+  // App Store Connect also requires a key for an API that a library links and the app never calls.
+  it.each([
+    'NSCameraUsageDescription',
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
+  ])('declares %s', key => {
+    expect(infoPlist).toContain(`<key>${key}</key>`);
+  });
+
+  it('has the entitlement for time-sensitive notifications', () => {
+    const [, entitlementsPath] = readTextFile(
+      'ios/Spokewatch.xcodeproj/project.pbxproj'
+    ).match(/CODE_SIGN_ENTITLEMENTS = (.+);/);
+
+    expect(readTextFile(`ios/${entitlementsPath}`)).toContain(
+      'com.apple.developer.usernotifications.time-sensitive'
+    );
+  });
+
   it.each(FONT_FILE_NAMES)('registers %s', fileName => {
     expect(infoPlist).toContain(`<string>${fileName}</string>`);
   });
