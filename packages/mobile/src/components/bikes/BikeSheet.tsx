@@ -1,12 +1,9 @@
 // The home map's sheet.
 
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/tokens';
+import type { SheetLayout } from '../../hooks/useSheetLayout';
 import { MovementAlertControls } from '../alerts/MovementAlertControls';
-import { MapSheet } from '../map/MapSheet';
+import { SummarySheet } from '../map/SummarySheet';
 import { LastRideCard } from '../rides/LastRideCard';
 import { BikeActions } from './BikeActions';
 import { BikeMenu } from './BikeMenu';
@@ -14,39 +11,22 @@ import { BikeStatus } from './BikeStatus';
 import { StolenBikeNotice } from './StolenBikeNotice';
 
 interface BikeSheetProps {
-  collapsedHeight: number;
-  onSummaryLayout(event: LayoutChangeEvent): void;
+  layout: SheetLayout;
 }
 
-export function BikeSheet({
-  collapsedHeight,
-  onSummaryLayout,
-}: BikeSheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function BikeSheet({ layout }: BikeSheetProps): ReactElement {
+  const summary = (
+    <>
+      <BikeStatus />
+      <StolenBikeNotice />
+      <BikeActions />
+    </>
+  );
   return (
-    <MapSheet collapsedHeight={collapsedHeight}>
-      <BottomSheetScrollView
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: insets.bottom + spacing.lg },
-        ]}
-      >
-        <View onLayout={onSummaryLayout} style={styles.column}>
-          <BikeStatus />
-          <StolenBikeNotice />
-          <BikeActions />
-        </View>
-        <View style={styles.column}>
-          <MovementAlertControls />
-          <LastRideCard />
-          <BikeMenu />
-        </View>
-      </BottomSheetScrollView>
-    </MapSheet>
+    <SummarySheet layout={layout} summary={summary}>
+      <MovementAlertControls />
+      <LastRideCard />
+      <BikeMenu />
+    </SummarySheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.xxl, paddingHorizontal: spacing.lg },
-  column: { gap: spacing.lg },
-});

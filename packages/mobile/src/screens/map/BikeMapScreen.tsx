@@ -9,7 +9,7 @@ import { MapControls } from '../../components/map/MapControls';
 import { useAppDependencies } from '../../context/AppDependenciesContext';
 import { useSelectedBike } from '../../context/SelectedBikeContext';
 import { useBikeCamera } from '../../hooks/useBikeCamera';
-import { useCollapsedSheetHeight } from '../../hooks/useCollapsedSheetHeight';
+import { useSheetLayout } from '../../hooks/useSheetLayout';
 
 const ESTIMATED_SUMMARY_HEIGHT = 162;
 
@@ -18,9 +18,7 @@ export function BikeMapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const bike = useSelectedBike();
   const camera = useBikeCamera(bike.id);
-  const { collapsedHeight, measureSummary } = useCollapsedSheetHeight(
-    ESTIMATED_SUMMARY_HEIGHT
-  );
+  const sheetLayout = useSheetLayout(ESTIMATED_SUMMARY_HEIGHT);
 
   return (
     <>
@@ -29,20 +27,17 @@ export function BikeMapScreen(): ReactElement {
         accessibilityLabel="Map"
         initialRegion={camera.initialRegion}
         paddingTop={insets.top}
-        paddingBottom={collapsedHeight}
+        paddingBottom={sheetLayout.collapsedHeight}
         onUserGesture={camera.stopFollowing}
       >
         <GeofenceOutlines />
         <LiveBikeMarker bike={bike} onMove={camera.followBike} />
       </MapView>
       <MapControls
-        sheetHeight={collapsedHeight}
+        sheetHeight={sheetLayout.collapsedHeight}
         onRecenter={camera.recenterMap}
       />
-      <BikeSheet
-        collapsedHeight={collapsedHeight}
-        onSummaryLayout={measureSummary}
-      />
+      <BikeSheet layout={sheetLayout} />
     </>
   );
 }

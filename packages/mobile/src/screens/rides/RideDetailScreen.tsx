@@ -10,7 +10,7 @@ import { ScrollScreen } from '../../components/base/ScrollScreen';
 import { StateMessage } from '../../components/base/StateMessage';
 import { RideMap } from '../../components/rides/RideMap';
 import { RideSheet } from '../../components/rides/RideSheet';
-import { useCollapsedSheetHeight } from '../../hooks/useCollapsedSheetHeight';
+import { useSheetLayout } from '../../hooks/useSheetLayout';
 import { useRide } from '../../hooks/useRides';
 import type { RootScreenProps } from '../../navigation/types';
 
@@ -21,9 +21,7 @@ export function RideDetailScreen({
   route,
 }: RootScreenProps<'RideDetail'>): ReactElement {
   const { ride, detailQuery } = useRide(route.params.rideId);
-  const { collapsedHeight, measureSummary } = useCollapsedSheetHeight(
-    ESTIMATED_SUMMARY_HEIGHT
-  );
+  const sheetLayout = useSheetLayout(ESTIMATED_SUMMARY_HEIGHT);
 
   if (detailQuery.data === null) {
     return (
@@ -50,25 +48,19 @@ export function RideDetailScreen({
         {detailQuery.data ? (
           <RideMap
             encodedTrack={detailQuery.data.polyline}
-            sheetHeight={collapsedHeight}
+            sheetHeight={sheetLayout.collapsedHeight}
           />
         ) : (
           <ScrollView
             contentContainerStyle={[
               styles.fallback,
-              ride && { paddingBottom: collapsedHeight },
+              ride && { paddingBottom: sheetLayout.collapsedHeight },
             ]}
           >
             <QueryFallback query={detailQuery} subject="the route" />
           </ScrollView>
         )}
-        {ride && (
-          <RideSheet
-            ride={ride}
-            collapsedHeight={collapsedHeight}
-            onSummaryLayout={measureSummary}
-          />
-        )}
+        {ride && <RideSheet ride={ride} layout={sheetLayout} />}
       </View>
     </Screen>
   );
