@@ -10,6 +10,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { POLL_INTERVAL_MS } from '../config/timing';
 import { useAppServices } from '../context/AppServicesContext';
 import {
   fetchBikes,
@@ -29,6 +30,11 @@ export function useBikes(): UseQueryResult<Bike[]> {
     queryKey: BIKES_QUERY_KEY,
     queryFn: () => fetchBikes(apiClient),
     enabled: token !== null,
+    // The partner can make a stolen bike active again at any time.
+    refetchInterval: ({ state }) =>
+      state.data?.some(bike => bike.state === 'stolen')
+        ? POLL_INTERVAL_MS
+        : false,
   });
 }
 

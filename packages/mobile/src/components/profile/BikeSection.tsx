@@ -5,8 +5,10 @@ import type { Bike } from '@spokewatch/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
+import { isCaseOpen } from '../../helpers/cases';
 import { formatDate } from '../../helpers/timeFormat';
 import { useUnpairBike } from '../../hooks/useBikes';
+import { useCases } from '../../hooks/useCases';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { ErrorNotice } from '../base/ErrorNotice';
 import { ListRow } from '../base/ListRow';
@@ -22,7 +24,12 @@ export function BikeSection({ bike }: BikeSectionProps): ReactElement {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const unpairBike = useUnpairBike(bike.id);
-  const hasOpenTheftCase = bike.state === 'stolen';
+  const { data: cases } = useCases(bike.id);
+  // A bike that was not recovered stays stolen after its case is closed, and can be unpaired.
+  const hasOpenTheftCase =
+    cases?.some(
+      bikeCase => bikeCase.kind === 'stolen' && isCaseOpen(bikeCase)
+    ) ?? bike.state === 'stolen';
 
   return (
     <Section
