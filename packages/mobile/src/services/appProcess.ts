@@ -1,6 +1,7 @@
 import type { AppDependencies } from '../dependencies/appDependencies';
 import { startAlertDelivery } from './alertDelivery';
 import { type AppServices, createAppServices } from './appServices';
+import { subscribeToForeground } from './appState';
 import { startForegroundServiceController } from './foregroundServiceController';
 
 export interface AppProcess {
@@ -16,6 +17,9 @@ export function startAppProcess(dependencies: AppDependencies): AppProcess {
     dependencies,
     services
   );
+  const stopRestoreRetries = subscribeToForeground(
+    services.sessionService.retryFailedRestore
+  );
   void services.sessionService.restoreSession();
 
   return {
@@ -23,6 +27,7 @@ export function startAppProcess(dependencies: AppDependencies): AppProcess {
     stop() {
       stopAlertDelivery();
       stopServiceController();
+      stopRestoreRetries();
     },
   };
 }

@@ -7,6 +7,8 @@ import type { QueryCache } from './queryCache';
 
 export interface SessionService {
   restoreSession(): Promise<void>;
+  /** Android can start the process while the phone is locked, when its keystore refuses to decrypt the token. */
+  retryFailedRestore(): Promise<void>;
   startSession(token: string): Promise<void>;
   /** Erases the token and the account's cached data from this phone. */
   endSession(): Promise<void>;
@@ -25,24 +27,38 @@ export function createSessionService({
   preferencesStore,
   queryCache,
 }: SessionServiceOptions): SessionService {
+  let hasReadFailed = false;
+
   async function clearAccountData(): Promise<void> {
     preferencesStore.setState({ selectedBikeId: null });
     await queryCache.clear();
   }
 
+  async function restoreToken(): Promise<void> {
+    hasReadFailed = false;
+    // An entry that stays unreadable, as after a device restore, leads to the sign-in screen.
+    const token = await tokenStorage.readToken().catch(() => {
+      hasReadFailed = true;
+      return null;
+    });
+    sessionStore.setState({ isRestored: true, token });
+  }
+
   return {
     async restoreSession() {
-      // An unreadable keystore entry, as after a device restore, leads to the sign-in screen.
-      const [token] = await Promise.all([
-        tokenStorage.readToken().catch(() => null),
-        preferencesStore.persist.rehydrate(),
-      ]);
-      sessionStore.setState({ isRestored: true, token });
+      await preferencesStore.persist.rehydrate();
+      await restoreToken();
+    },
+    async retryFailedRestore() {
+      if (hasReadFailed) {
+        await restoreToken();
+      }
     },
     async startSession(token) {
       // The previous account's data remains if the process ended during endSession.
       await clearAccountData();
       await tokenStorage.writeToken(token);
+      hasReadFailed = false;
       sessionStore.setState({ token });
     },
     async endSession() {

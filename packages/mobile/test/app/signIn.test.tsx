@@ -8,7 +8,7 @@ import {
   signIn,
   signOut,
 } from '../support/actions';
-import { launchApp } from '../support/phone';
+import { createPhone, launchApp } from '../support/phone';
 import { createTestBike, createTestOwner } from '../support/server';
 
 describe('signing in', () => {
@@ -62,6 +62,22 @@ describe('signing in', () => {
     expect(phone.cacheStorage.getAllText()).not.toContain(
       await phone.tokenStorage.readToken()
     );
+  });
+});
+
+describe('a process that starts while the token is unreadable', () => {
+  it('restores the session when the app enters the foreground', async () => {
+    const { owner } = await createTestBike();
+    const phone = await createPhone(owner);
+    jest
+      .spyOn(phone.tokenStorage, 'readToken')
+      .mockRejectedValueOnce(new Error('The device is locked'));
+    phone.startApp();
+    await screen.findByRole('button', { name: 'Send code' });
+
+    await phone.resumeApp();
+
+    expect(await findBikeMarker()).toBeOnTheScreen();
   });
 });
 
