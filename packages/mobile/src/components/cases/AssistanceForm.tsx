@@ -13,10 +13,10 @@ import { Button } from '../base/Button';
 import { ErrorNotice } from '../base/ErrorNotice';
 import { FormField } from '../base/FormField';
 import { Notice } from '../base/Notice';
-import { AssistanceKindAdvice } from './AssistanceKindAdvice';
 import { AssistanceKindPicker } from './AssistanceKindPicker';
 import { AssistanceLocationSection } from './AssistanceLocationSection';
 import { NotesField } from './NotesField';
+import { ReportStolenNotice } from './ReportStolenNotice';
 
 interface AssistanceFormProps {
   flow: CaseFlow;
@@ -42,7 +42,7 @@ export function AssistanceForm({ flow }: AssistanceFormProps): ReactElement {
   return (
     <>
       <AssistanceKindPicker selectedKind={kind} onSelect={setKind} />
-      <AssistanceKindAdvice kind={kind} />
+      {kind === 'theft_assist' && <ReportStolenNotice />}
       {openCase && (
         <Notice
           icon={LifeBuoy}

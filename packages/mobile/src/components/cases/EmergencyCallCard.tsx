@@ -12,13 +12,7 @@ import { CompactButton } from '../base/CompactButton';
 
 const EMERGENCY_NUMBER = '112';
 
-interface EmergencyCallCardProps {
-  message: string;
-}
-
-export function EmergencyCallCard({
-  message,
-}: EmergencyCallCardProps): ReactElement {
+export function EmergencyCallCard(): ReactElement {
   const { systemUi } = useAppDependencies();
   const startCall = useMutation({
     mutationFn: () => systemUi.openUrl(`tel:${EMERGENCY_NUMBER}`),
@@ -28,7 +22,7 @@ export function EmergencyCallCard({
       <AppText variant="captionStrong" style={styles.message}>
         {startCall.isError
           ? `The call didn't start. Dial ${EMERGENCY_NUMBER} from any phone.`
-          : message}
+          : 'If anyone is hurt, call the emergency services first.'}
       </AppText>
       <CompactButton
         icon={Phone}

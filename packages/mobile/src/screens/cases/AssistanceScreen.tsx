@@ -18,7 +18,7 @@ export function AssistanceScreen(): ReactElement {
   // The key starts each view at the top.
   return (
     <ScrollScreen key={flow.view} onRefresh={flow.refreshData}>
-      <EmergencyCallCard message="Is anyone hurt or in danger?" />
+      <EmergencyCallCard />
       {flow.view === 'fallback' && (
         <QueryFallback query={flow.casesQuery} subject="your requests" />
       )}
