@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
@@ -10,10 +10,12 @@ interface EditorState {
 /** Closes an editing screen once it is saved. Until then, closing it with changes asks first. */
 export function useCloseOnSave({ isDirty, isSaved }: EditorState): void {
   const navigation = useNavigation();
+  // An alert can open above the screen while it is saving.
+  const isFocused = useIsFocused();
   useDiscardConfirmation(isDirty && !isSaved);
   useEffect(() => {
-    if (isSaved) {
+    if (isSaved && isFocused) {
       navigation.goBack();
     }
-  }, [isSaved, navigation]);
+  }, [isSaved, isFocused, navigation]);
 }

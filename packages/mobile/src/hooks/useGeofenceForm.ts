@@ -1,15 +1,13 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   type Coordinates,
   type Geofence,
   type GeofenceRequest,
   GeofenceRequestSchema,
 } from '@spokewatch/shared';
-import { useEffect } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useAppDependencies } from '../context/AppDependenciesContext';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useCloseOnSave } from './useCloseOnSave';
 import { useDeleteGeofence, useSaveGeofence } from './useGeofences';
 
 const NEW_GEOFENCE_VALUES = {
@@ -41,8 +39,6 @@ export function useGeofenceForm(
   geofence: Geofence | undefined,
   bikeLocation: Coordinates | null
 ): GeofenceFormState {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { systemUi } = useAppDependencies();
   const saveGeofence = useSaveGeofence(bikeId, geofence?.id);
   const deleteGeofence = useDeleteGeofence(bikeId);
@@ -60,13 +56,10 @@ export function useGeofenceForm(
     name: ['lat', 'lon', 'radiusM'],
   });
 
-  const isFinished = saveGeofence.isSuccess || deleteGeofence.isSuccess;
-  useDiscardConfirmation(formState.isDirty && !isFinished);
-  useEffect(() => {
-    if (isFinished && isFocused) {
-      navigation.goBack();
-    }
-  }, [isFinished, isFocused, navigation]);
+  useCloseOnSave({
+    isDirty: formState.isDirty,
+    isSaved: saveGeofence.isSuccess || deleteGeofence.isSuccess,
+  });
 
   return {
     control,

@@ -50,15 +50,13 @@ export function AlertBikeActions({
   const position = useLatestPosition(bike.id).data?.position;
   const [, setSelectedBikeId] = usePreference('selectedBikeId');
 
-  function openMap(): void {
+  /** Replaces the whole stack, so that no screen of the previously selected bike stays open and Home centres on this one. */
+  function openBikeRoutes(...routeNames: ('Home' | 'ReportStolen')[]): void {
     setSelectedBikeId(bike.id);
-    // A new Home route centres on the bike, also if the owner had panned the map away.
-    navigation.reset({ index: 0, routes: [{ name: 'Home' }] });
-  }
-
-  function openTheftReport(): void {
-    setSelectedBikeId(bike.id);
-    navigation.navigate('ReportStolen');
+    navigation.reset({
+      index: routeNames.length - 1,
+      routes: routeNames.map(name => ({ name })),
+    });
   }
 
   return (
@@ -72,13 +70,13 @@ export function AlertBikeActions({
       <Button
         label="See where it is now"
         icon={LocateFixed}
-        onPress={openMap}
+        onPress={() => openBikeRoutes('Home')}
       />
       <Button
         label={bike.state === 'stolen' ? 'Theft case' : 'Report stolen'}
         icon={Siren}
         variant="dangerSecondary"
-        onPress={openTheftReport}
+        onPress={() => openBikeRoutes('Home', 'ReportStolen')}
       />
     </>
   );

@@ -5,7 +5,7 @@ import {
   MAX_NICKNAME_LENGTH,
   RenameBikeRequestSchema,
 } from '@spokewatch/shared';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/base/Button';
 import { ErrorNotice } from '../../components/base/ErrorNotice';
@@ -17,7 +17,8 @@ import { useCloseOnSave } from '../../hooks/useCloseOnSave';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 export function RenameBikeScreen(): ReactElement {
-  const bike = useSelectedBike();
+  // An alert that opens above this screen can select another bike.
+  const [bike] = useState(useSelectedBike());
   const isOffline = useIsOffline();
   const renameBike = useRenameBike(bike.id);
   const { control, formState, handleSubmit } = useForm({
