@@ -9,6 +9,8 @@ import type { KeyValueStorage } from '../dependencies/storage';
 // Increment this when a cached response changes shape. The old cache is then discarded and fetched again.
 const CACHE_FORMAT_VERSION = '1';
 const MAX_UNUSED_DATA_AGE_MS = 30 * DAY_MS;
+// The whole cache is rewritten after each poll, so a very long list, such as the dealers, stays in memory only.
+const MAX_PERSISTED_LIST_LENGTH = 1000;
 
 export interface QueryCache {
   queryClient: QueryClient;
@@ -19,8 +21,11 @@ export interface QueryCache {
 /** The default drops a query whose last fetch failed, which would empty the cache exactly when the phone is offline. */
 function shouldPersistQuery(query: Query): boolean {
   const { data, dataUpdatedAt } = query.state;
+  const isTooLong =
+    Array.isArray(data) && data.length > MAX_PERSISTED_LIST_LENGTH;
   return (
     data !== undefined &&
+    !isTooLong &&
     (query.isActive() || Date.now() - dataUpdatedAt < MAX_UNUSED_DATA_AGE_MS)
   );
 }
