@@ -26,9 +26,14 @@ function createProject(platform) {
   };
 }
 
+// Assertions contain formatted dates and numbers. A process reads its locale at start-up, so this applies to the workers.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/setup/startServer.js',
   globalTeardown: '<rootDir>/test/setup/stopServer.js',
   testTimeout: 120_000,
+  // With this option, Jest uses a worker even for a single file or core.
+  workerIdleMemoryLimit: '2GB',
 };
