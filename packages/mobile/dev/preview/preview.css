@@ -35,3 +35,15 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web's Switch has its own colour for an active thumb. These two rules draw it as a phone does. */
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 130%;
+  inset: -15% -3px;
+  width: auto;
+  border-radius: 99px;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
+}

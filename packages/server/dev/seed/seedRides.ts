@@ -25,7 +25,8 @@ import {
 import { generateTrip } from '../simulator/trips';
 
 const HISTORY_DAY_COUNT = 120;
-const RIDING_DAY_PROBABILITY = 0.85;
+// Every ninth day has no ride.
+const IDLE_DAY_INTERVAL = 9;
 const LONG_COMMUTE_PROBABILITY = 0.35;
 
 interface RoundTrip {
@@ -75,7 +76,7 @@ function generateRoundTrip(day: Date): ReportedPosition[] {
 function generateRideHistory(now: Date): ReportedPosition[] {
   const latestEndMs = now.getTime() - RIDE_IDLE_TIMEOUT_MS;
   return eachDayOfInterval({ start: subDays(now, HISTORY_DAY_COUNT), end: now })
-    .filter(() => Math.random() < RIDING_DAY_PROBABILITY)
+    .filter((_day, dayIndex) => dayIndex % IDLE_DAY_INTERVAL !== 0)
     .map(generateRoundTrip)
     .filter(positions =>
       positions.every(({ ts }) => Date.parse(ts) <= latestEndMs)
