@@ -2,10 +2,15 @@ import { useAppDependencies } from '../context/AppDependenciesContext';
 import { useNotificationAvailability } from './useNotificationAvailability';
 import { useUpdateUser, useUser } from './useUser';
 
+const ONLY_CHANNEL_WARNING =
+  "Email is the only way alerts reach this phone while Spokewatch is closed. Without it, you won't know that your bike was moved until you open the app.";
+const FALLBACK_CHANNEL_WARNING =
+  'After your phone restarts or Spokewatch updates, email is the only way alerts reach you until you open the app again.';
+
 interface EmailAlertSetting {
   /** Undefined until the user has loaded. */
   isEnabled: boolean | undefined;
-  /** Asks before it disables the only channel that works while the app is closed. */
+  /** Asks before it disables emails. */
   setEnabled(isEnabled: boolean): Promise<void>;
   saveError: Error | null;
 }
@@ -23,11 +28,12 @@ export function useEmailAlertSetting(): EmailAlertSetting {
     async setEnabled(emailAlertsEnabled) {
       const isConfirmed =
         emailAlertsEnabled ||
-        availability === 'always' ||
         (await systemUi.confirmAction({
           title: 'Turn off email alerts?',
           message:
-            "Email is the only way alerts reach this phone while Spokewatch is closed. Without it, you won't know that your bike was moved until you open the app.",
+            availability === 'always'
+              ? FALLBACK_CHANNEL_WARNING
+              : ONLY_CHANNEL_WARNING,
           confirmLabel: 'Turn off',
           isDestructive: true,
         }));

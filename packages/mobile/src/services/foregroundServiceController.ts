@@ -10,7 +10,7 @@ export function startForegroundServiceController(
   { notifications: { foregroundService } }: AppDependencies,
   { sessionStore, notificationStore, preferencesStore }: AppServices
 ): Unsubscribe {
-  // Null while unknown: Android can restart the process with the service already running.
+  // Null while unknown: the service outlives a reload of the JavaScript bundle.
   let isRunning: boolean | null = null;
   // Transitions are chained, so that a stop never precedes a start that is still in progress.
   let lastTransition = Promise.resolve();

@@ -12,9 +12,12 @@ import {
 } from '../../hooks/useNotificationAvailability';
 import { usePreference } from '../../hooks/usePreference';
 import { ErrorNotice } from '../base/ErrorNotice';
+import { ListRow } from '../base/ListRow';
 import { RowGroup } from '../base/RowGroup';
 import { Section } from '../base/Section';
 import { SwitchRow } from '../base/SwitchRow';
+
+const EMAIL_ROW = { icon: Mail, title: 'Email missed alerts' };
 
 function describeDelivery(
   availability: NotificationAvailability,
@@ -25,7 +28,7 @@ function describeDelivery(
     : 'alerts only go to your inbox below';
   switch (availability) {
     case 'always':
-      return 'Spokewatch stays connected in the background, so you get notifications even when the app is closed.';
+      return 'Spokewatch stays connected in the background, so you get notifications even when the app is closed. After restarting your phone, open Spokewatch once.';
     case 'foregroundOnly':
       return `This phone gets notifications only while Spokewatch is open; at other times ${fallback}.`;
     case 'denied':
@@ -56,13 +59,16 @@ export function AlertDeliverySection(): ReactElement {
             onValueChange={setServiceEnabled}
           />
         )}
-        <SwitchRow
-          icon={Mail}
-          title="Email missed alerts"
-          value={emailSetting.isEnabled ?? false}
-          onValueChange={emailSetting.setEnabled}
-          isDisabled={isOffline || emailSetting.isEnabled === undefined}
-        />
+        {emailSetting.isEnabled === undefined ? (
+          <ListRow {...EMAIL_ROW} value="Not loaded" />
+        ) : (
+          <SwitchRow
+            {...EMAIL_ROW}
+            value={emailSetting.isEnabled}
+            onValueChange={emailSetting.setEnabled}
+            isDisabled={isOffline}
+          />
+        )}
       </RowGroup>
       <ErrorNotice error={emailSetting.saveError} />
     </Section>
