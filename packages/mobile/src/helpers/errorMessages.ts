@@ -28,7 +28,6 @@ const MESSAGE_BY_ERROR_CODE: Record<RequestErrorCode, string> = {
   tracker_not_found:
     "That frame number and tracker code don't match a bike. Check both and try again.",
   bike_limit_reached: `You can have up to ${MAX_BIKES_PER_OWNER} bikes. Unpair one to add another.`,
-  bike_stolen: "You can't do this while the bike is reported stolen.",
   case_closed: 'This case has already been closed.',
   geofence_limit_reached: `You can have up to ${MAX_GEOFENCES_PER_OWNER} areas. Delete one to add another.`,
   invalid_status_transition: GENERIC_MESSAGE,

@@ -21,7 +21,6 @@ export const PasscodeSchema = v.pipe(
 );
 
 export const PasscodeRequestSchema = v.object({ email: EmailSchema });
-export type PasscodeRequest = v.InferOutput<typeof PasscodeRequestSchema>;
 
 export const SignInRequestSchema = v.object({
   email: EmailSchema,

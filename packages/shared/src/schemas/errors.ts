@@ -9,7 +9,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   not_found: 404,
   tracker_not_found: 404,
   bike_limit_reached: 409,
-  bike_stolen: 409,
   case_closed: 409,
   geofence_limit_reached: 409,
   invalid_status_transition: 409,
