@@ -34,6 +34,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/setup/startServer.js',
   globalTeardown: '<rootDir>/test/setup/stopServer.js',
   testTimeout: 120_000,
-  // With this option, Jest uses a worker even for a single file or core.
-  workerIdleMemoryLimit: '2GB',
+  // Whole-app suites grow a worker's heap until it exits too slowly for Jest.
+  // With this option, Jest also uses a worker for a single file or core.
+  workerIdleMemoryLimit: '400MB',
 };

@@ -101,7 +101,7 @@ describe('Pair Bike', () => {
     const { phone, scanner } = await openScanner();
 
     fireEvent(scanner, 'unavailable', 'permissionDenied');
-    await pressButton(/Type the codes below.*Open Settings/);
+    await pressButton(/Type the codes below.*Open settings/);
 
     expect(phone.systemUi.openSettings).toHaveBeenCalled();
   });

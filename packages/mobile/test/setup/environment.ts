@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { WebSocket } from 'ws';
 
 jest.mock(
@@ -9,6 +10,8 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 globalThis.WebSocket = WebSocket;
+// The preset's window has a fontScale of 2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // Libraries leave timeouts running after unmount, which would fire after the test environment is torn down.
 const timeoutIds = [];

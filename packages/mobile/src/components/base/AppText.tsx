@@ -6,6 +6,12 @@ import { useAppTheme } from '../../context/AppThemeContext';
 import type { ColorName } from '../../theme/colors';
 import { type TextVariant, typography } from '../../theme/tokens';
 
+// Titles grow less than body text, as the systems' own do, so that a long word still fits on a line.
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.6,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -22,6 +28,7 @@ export function AppText({
   const { colors } = useAppTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
       {...textProps}
       style={[
         typography[variant],

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../context/AppThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { type RowContentProps, RowLayout } from './RowLayout';
@@ -31,9 +32,13 @@ export function ListRow({
   const label = [contentProps.title, contentProps.description, value]
     .filter(Boolean)
     .join(', ');
+  const isValueBelowTitle = useIsLargeText() && value !== undefined;
+  const description = isValueBelowTitle
+    ? [value, contentProps.description].filter(Boolean).join('\n')
+    : contentProps.description;
   const content = (
-    <RowLayout {...contentProps}>
-      {value !== undefined && (
+    <RowLayout {...contentProps} description={description}>
+      {value !== undefined && !isValueBelowTitle && (
         <AppText color="textSecondary" style={styles.value}>
           {value}
         </AppText>

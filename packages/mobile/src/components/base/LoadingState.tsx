@@ -11,7 +11,7 @@ export function LoadingState(): ReactElement {
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       size="large"
       color={colors.accent}
       style={styles.spinner}

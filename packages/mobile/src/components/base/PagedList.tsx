@@ -54,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
-      aria-label={subject}
+      accessibilityLabel={subject}
       data={items}
       keyExtractor={item => item.id}
       renderItem={renderItem}

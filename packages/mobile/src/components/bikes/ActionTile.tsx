@@ -2,15 +2,13 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../base/AppText';
 import { IconCircle } from '../base/IconCircle';
 import { Touchable } from '../base/Touchable';
-
-// Above this scale the labels no longer fit four to a row.
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 
 interface ActionTileProps {
   icon: LucideIcon;
@@ -27,8 +25,7 @@ export function ActionTile({
   tone,
   isDisabled,
 }: ActionTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '50%' : '25%';
+  const width = useIsLargeText() ? '50%' : '25%';
   return (
     <Touchable
       aria-label={label}

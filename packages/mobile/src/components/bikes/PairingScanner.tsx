@@ -72,7 +72,7 @@ export function PairingScanner({ onScan }: PairingScannerProps): ReactElement {
           icon={CameraOff}
           tone="warning"
           message="Camera access is off. Type the codes below, or allow the camera in Settings."
-          action={{ label: 'Open Settings', onPress: systemUi.openSettings }}
+          action={{ label: 'Open settings', onPress: systemUi.openSettings }}
         />
       )}
       {status === 'cameraFailed' && (

@@ -81,7 +81,7 @@ export function DealerSheet({
       ) : (
         <SheetList
           ref={listRef}
-          aria-label="Dealers"
+          accessibilityLabel="Dealers"
           data={dealers}
           keyExtractor={dealer => dealer.id}
           renderItem={({ item: dealer }) => (

@@ -11,7 +11,7 @@ import { spacing } from '../../theme/tokens';
 
 interface SheetListProps<Item> extends Pick<
   FlatListProps<Item>,
-  | 'aria-label'
+  | 'accessibilityLabel'
   | 'data'
   | 'keyExtractor'
   | 'renderItem'

@@ -13,10 +13,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppTheme } from '../../context/AppThemeContext';
-import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
 
 export type MapSheetMethods = Pick<BottomSheet, 'collapse' | 'expand'>;
@@ -36,7 +36,6 @@ export function MapSheet({
   isFullHeight = false,
   children,
 }: MapSheetProps): ReactElement {
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const hasHeader = useHeaderHeight() > 0;
   const sheetRef = useRef<BottomSheet>(null);
@@ -90,24 +89,19 @@ export function MapSheet({
   return (
     <BottomSheet
       ref={sheetRef}
-      // The default groups the whole sheet into one element for screen readers.
+      // The defaults group the whole sheet into one element for screen readers.
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       animateOnMount={false}
       snapPoints={snapPoints}
       enableDynamicSizing={!isFullHeight}
       topInset={(hasHeader ? 0 : insets.top) + spacing.sm}
       onChange={handleSnapIndexChange}
       handleComponent={renderHandle}
-      backgroundStyle={[
-        styles.background,
-        { backgroundColor: colors.background },
-      ]}
+      backgroundComponent={SheetBackground}
     >
       {children}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  background: { borderRadius: radius.xl, boxShadow: FLOATING_SHADOW },
-});

@@ -30,7 +30,7 @@ export function BikeFilter({
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label="Bike"
+      accessibilityLabel="Bike"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.options}
