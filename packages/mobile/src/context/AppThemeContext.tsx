@@ -12,13 +12,13 @@ import { usePreference } from '../hooks/usePreference';
 import { darkColors, lightColors, type ThemeColors } from '../theme/colors';
 import { useAppDependencies } from './AppDependenciesContext';
 
-export interface ResolvedTheme {
+export interface ColorTheme {
   isDark: boolean;
   colors: ThemeColors;
 }
 
-const LIGHT_THEME: ResolvedTheme = { isDark: false, colors: lightColors };
-const DARK_THEME: ResolvedTheme = { isDark: true, colors: darkColors };
+const LIGHT_THEME: ColorTheme = { isDark: false, colors: lightColors };
+const DARK_THEME: ColorTheme = { isDark: true, colors: darkColors };
 
 const AppThemeContext = createContext(LIGHT_THEME);
 
@@ -43,6 +43,6 @@ export function AppThemeProvider({
   );
 }
 
-export function useAppTheme(): ResolvedTheme {
+export function useAppTheme(): ColorTheme {
   return useContext(AppThemeContext);
 }

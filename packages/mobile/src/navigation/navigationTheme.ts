@@ -1,11 +1,8 @@
 import type { Theme } from '@react-navigation/native';
-import type { ResolvedTheme } from '../context/AppThemeContext';
+import type { ColorTheme } from '../context/AppThemeContext';
 import { fontFamily } from '../theme/tokens';
 
-export function createNavigationTheme({
-  isDark,
-  colors,
-}: ResolvedTheme): Theme {
+export function createNavigationTheme({ isDark, colors }: ColorTheme): Theme {
   return {
     dark: isDark,
     colors: {

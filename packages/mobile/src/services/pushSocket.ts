@@ -65,7 +65,7 @@ export function openPushSocket({
     startResponseTimeout();
   }
 
-  function close(): void {
+  function closeSocket(): void {
     clearInterval(heartbeatInterval);
     clearResponseTimeout();
     socket.onmessage = null;
@@ -75,7 +75,7 @@ export function openPushSocket({
   }
 
   function handleDisconnect(closeCode?: number): void {
-    close();
+    closeSocket();
     onDisconnect(closeCode);
   }
 
@@ -93,5 +93,5 @@ export function openPushSocket({
   socket.onclose = ({ code }) => handleDisconnect(code);
   startResponseTimeout();
 
-  return { sendMessage, sendPing, close };
+  return { sendMessage, sendPing, close: closeSocket };
 }
