@@ -24,7 +24,7 @@ import { createRideRouter } from './routes/rides';
 import { createSharedViewRouter } from './routes/sharedView';
 import { createShareRouter } from './routes/shares';
 import { createStatisticsRouter } from './routes/statistics';
-import { createTrackerReportRouter } from './routes/trackerReports';
+import { createTrackerReportHandler } from './routes/trackerReports';
 import { createUserRouter } from './routes/users';
 import type { ReportIngestor } from './services/tracking/reportIngestor';
 
@@ -55,7 +55,7 @@ export function createExpressApp(
   app.disable('etag');
 
   // Mounted first: reports are most of the traffic, and need neither browser headers nor an access log.
-  app.use(createTrackerReportRouter(ingestor));
+  app.post('/tracker/reports', createTrackerReportHandler(ingestor));
 
   app.use(createAccessLog(logger), helmet(), disableCaching);
   app.use(OWNER_PATH_PREFIXES, requireSession(dependencies));

@@ -1,30 +1,51 @@
-import { type RequestHandler, Router } from 'express';
+import { promisify } from 'node:util';
+import type { TrackerReportResponse } from '@spokewatch/shared';
+import type { Request, RequestHandler, Response } from 'express';
 import { getBearerToken } from '../middleware/authentication';
 import { parseJsonBody } from '../middleware/jsonBody';
 import type { ReportIngestor } from '../services/tracking/reportIngestor';
 
-const MAX_REPORT_SIZE = '1mb';
+const MAX_REPORT_BYTE_COUNT = 1024 * 1024;
 
-export function createTrackerReportRouter(ingestor: ReportIngestor): Router {
-  const router = Router();
+const readJsonBody = promisify(parseJsonBody(MAX_REPORT_BYTE_COUNT));
 
-  const requireTracker: RequestHandler = async (request, response, next) => {
-    response.locals.trackerId = await ingestor.authenticateTracker(
-      getBearerToken(request)
-    );
-    next();
-  };
-
-  router.post(
-    '/tracker/reports',
-    requireTracker,
-    parseJsonBody(MAX_REPORT_SIZE),
-    async (request, response) => {
-      response.json(
-        await ingestor.submitReport(response.locals.trackerId, request.body)
-      );
-    }
+/** Returns the most that the body parser will buffer. The size of a chunked or compressed body is unknown. */
+function getMaxBodyByteCount({ headers }: Request): number {
+  if (headers['transfer-encoding'] || headers['content-encoding']) {
+    return MAX_REPORT_BYTE_COUNT;
+  }
+  return Math.min(
+    Number(headers['content-length'] ?? 0),
+    MAX_REPORT_BYTE_COUNT
   );
+}
 
-  return router;
+/** Omits the charset and cache handling of `response.json`, which is a measurable part of a report's cost. */
+function sendJson(response: Response, body: TrackerReportResponse): void {
+  const text = JSON.stringify(body);
+  response.writeHead(200, {
+    'Content-Type': 'application/json; charset=utf-8',
+    'Content-Length': Buffer.byteLength(text),
+  });
+  response.end(text);
+}
+
+/** Reads the body last, so that a refused report is never buffered. */
+export function createTrackerReportHandler(
+  ingestor: ReportIngestor
+): RequestHandler {
+  const { capacity } = ingestor;
+  return (request, response) =>
+    capacity.reserveReport(async () => {
+      const secret = getBearerToken(request);
+      const trackerId = await ingestor.authenticateTracker(secret);
+      const byteCount = getMaxBodyByteCount(request);
+      await capacity.reserveBytes(trackerId, byteCount, async () => {
+        await readJsonBody(request, response);
+        sendJson(
+          response,
+          await ingestor.submitReport(trackerId, request.body)
+        );
+      });
+    });
 }

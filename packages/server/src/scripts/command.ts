@@ -4,7 +4,7 @@ import path from 'node:path';
 import type pg from 'pg';
 import { parseDatabaseUrl } from '../config/serverConfig';
 import { isDatabaseUnavailableError } from '../services/db/databaseErrors';
-import { createPool } from '../services/db/pool';
+import { createPool, NO_QUERY_TIMEOUTS } from '../services/db/pool';
 import { getErrorMessage } from '../services/errors';
 import { createLogger } from '../services/logger';
 
@@ -28,7 +28,8 @@ export function runDatabaseCommand(
   return runCommand(async () => {
     const pool = createPool(
       parseDatabaseUrl(process.env),
-      createLogger('error')
+      createLogger('error'),
+      NO_QUERY_TIMEOUTS
     );
     await command(pool);
     await pool.end();

@@ -3,6 +3,18 @@ import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+export const LOCK_TIMEOUT_MS = 5000;
+// Enforced by the client, so it also ends a query on a connection that has stopped answering.
+const QUERY_TIMEOUT_MS = 10_000;
+// Enforced by PostgreSQL, which thereby releases the locks of a client that it can no longer reach.
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
+
+/** For operator commands, whose statements take as long as their input requires. */
+export const NO_QUERY_TIMEOUTS: pg.PoolConfig = {
+  lock_timeout: 0,
+  query_timeout: 0,
+  idle_in_transaction_session_timeout: 0,
+};
 
 /** A pool, or a client inside a transaction. */
 export type Queryable = pg.Pool | pg.PoolClient;
@@ -28,6 +40,9 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),

@@ -35,6 +35,12 @@ export async function lockBikeRides(
   client: pg.PoolClient,
   bikeId: string
 ): Promise<LockedBike | undefined> {
+  // Ingest updates the bike's row when it raises an alert, so that row is locked only against deletion.
+  await client.query({
+    name: 'acquireBikeRidesLock',
+    text: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
+    values: [`rides of ${bikeId}`],
+  });
   const { rows } = await client.query<LockedBike>({
     name: 'lockBikeRides',
     text: `SELECT bikes.id, owner_id AS "ownerId", weight_kg AS "ownerWeightKg",
@@ -43,7 +49,7 @@ export async function lockBikeRides(
            JOIN users ON users.id = owner_id
            LEFT JOIN bike_states ON bike_id = bikes.id
            WHERE bikes.id = $1
-           FOR NO KEY UPDATE OF bikes`,
+           FOR KEY SHARE OF bikes`,
     values: [bikeId],
   });
   return rows[0];

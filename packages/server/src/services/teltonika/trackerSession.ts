@@ -7,13 +7,15 @@ import type { ReportIngestor } from '../tracking/reportIngestor';
 import type { ReportingIntervals } from '../tracking/reportingIntervals';
 import { encodeCommand } from './commandCodec';
 import { IntervalSynchronizer } from './intervalSynchronizer';
-import { encodeAcknowledgement } from './recordCodec';
+import { type AvlRecord, encodeAcknowledgement } from './recordCodec';
 import { convertRecordsToReport } from './recordConversion';
 import type { FrameMessage } from './streamDecoder';
 import { findDeviceByImei, type TeltonikaDevice } from './teltonikaQueries';
 
 const IMEI_PATTERN = /^\d{15}$/;
 const REAUTHENTICATION_INTERVAL_MS = 15 * MINUTE_MS;
+// A record counts toward the ingest capacity like one position of an HTTP report.
+const RECORD_BYTE_COUNT = 150;
 
 export interface TrackerSession {
   trackerId: string;
@@ -49,6 +51,15 @@ function createTrackerSession(
     authenticatedAtMs = nowMs;
   }
 
+  function submitRecords(records: AvlRecord[]): Promise<ReportingIntervals> {
+    const { capacity } = ingestor;
+    return capacity.reserveReport(() =>
+      capacity.reserveBytes(trackerId, records.length * RECORD_BYTE_COUNT, () =>
+        ingestor.submitReport(trackerId, convertRecordsToReport(records))
+      )
+    );
+  }
+
   return {
     trackerId,
     async handleFrame(message) {
@@ -57,10 +68,7 @@ function createTrackerSession(
         return null;
       }
       await reauthenticateIfDue();
-      bikeIntervals = await ingestor.submitReport(
-        trackerId,
-        convertRecordsToReport(message.records)
-      );
+      bikeIntervals = await submitRecords(message.records);
       return encodeAcknowledgement(message.records.length);
     },
     async prepareCommand() {

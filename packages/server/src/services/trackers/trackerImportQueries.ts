@@ -27,7 +27,7 @@ export async function listOverlappingTrackers(
   return rows;
 }
 
-/** Locks the existing rows in id order, as ingest does, so that the two cannot deadlock. */
+/** Locks the existing rows in id order, as lockTrackers does, so that the two cannot deadlock. */
 export async function upsertTrackers(
   client: pg.PoolClient,
   trackers: TrackerIdentity[]

@@ -28,6 +28,19 @@ export async function lockTrackers(
   });
 }
 
+/** Like lockTrackers, but skips the trackers that another transaction has locked. Returns the ids that it locked. */
+export async function lockAvailableTrackers(
+  client: pg.PoolClient,
+  trackerIds: string[]
+): Promise<string[]> {
+  const { rows } = await client.query<{ id: string }>({
+    name: 'lockAvailableTrackers',
+    text: 'SELECT id FROM trackers WHERE id = ANY($1) FOR NO KEY UPDATE SKIP LOCKED',
+    values: [trackerIds],
+  });
+  return rows.map(row => row.id);
+}
+
 export async function lockTrackerByFrameNumber(
   client: pg.PoolClient,
   normalizedFrameNumber: string

@@ -22,7 +22,7 @@ export interface TrackerContext extends TrackerState {
   geofences: GeofenceState[];
 }
 
-/** Call it after lockTrackers, in a separate statement, so that its snapshot includes the previous lock holder's writes. */
+/** Call it after locking the trackers, in a separate statement, so that its snapshot includes the previous lock holder's writes. */
 export async function listTrackerContexts(
   client: pg.PoolClient,
   trackerIds: string[]

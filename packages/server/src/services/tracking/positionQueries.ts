@@ -40,23 +40,39 @@ export async function getBikeState(
   return rows[0];
 }
 
+/** Faster than passing an array to pg, which quotes and escapes every element. */
+function formatArrayLiteral(values: (number | boolean | null)[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /** Of several fixes with the same bike and timestamp, the first one stored is kept. */
 export async function insertPositions(
   client: pg.PoolClient,
   bikes: BikeFixes[]
 ): Promise<void> {
+  const fixes = bikes.flatMap(bike => bike.fixes);
+  const bikeNumbers = bikes.flatMap((bike, index) =>
+    bike.fixes.map(() => index + 1)
+  );
   await client.query({
     name: 'insertPositions',
     text: `INSERT INTO positions (bike_id, ts, lat, lon, speed_kmh, moving, battery_pct, accuracy_m)
-           SELECT bike."bikeId", to_timestamp(fix."timestampMs" / 1000), fix.lat, fix.lon,
-                  fix."speedKmh", fix.moving, fix."batteryPct", fix."accuracyM"
-           FROM json_to_recordset($1) AS bike("bikeId" uuid, fixes json),
-                json_to_recordset(bike.fixes) AS fix(
-                  "timestampMs" float8, lat float8, lon float8, "speedKmh" float8,
-                  moving boolean, "batteryPct" smallint, "accuracyM" float8)
+           SELECT ($1::uuid[])[bike_number], to_timestamp(timestamp_ms / 1000), lat, lon,
+                  speed_kmh, moving, battery_pct, accuracy_m
+           FROM unnest($2::integer[], $3::float8[], $4::float8[], $5::float8[],
+                       $6::float8[], $7::boolean[], $8::smallint[], $9::float8[])
+             AS fix(bike_number, timestamp_ms, lat, lon, speed_kmh, moving, battery_pct, accuracy_m)
            ON CONFLICT DO NOTHING`,
     values: [
-      JSON.stringify(bikes.map(({ bikeId, fixes }) => ({ bikeId, fixes }))),
+      bikes.map(bike => bike.bikeId),
+      formatArrayLiteral(bikeNumbers),
+      formatArrayLiteral(fixes.map(fix => fix.timestampMs)),
+      formatArrayLiteral(fixes.map(fix => fix.lat)),
+      formatArrayLiteral(fixes.map(fix => fix.lon)),
+      formatArrayLiteral(fixes.map(fix => fix.speedKmh)),
+      formatArrayLiteral(fixes.map(fix => fix.moving)),
+      formatArrayLiteral(fixes.map(fix => fix.batteryPct)),
+      formatArrayLiteral(fixes.map(fix => fix.accuracyM)),
     ],
   });
 }

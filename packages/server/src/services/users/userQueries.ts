@@ -3,6 +3,9 @@ import type pg from 'pg';
 import { getFirstRow, type Queryable } from '../db/pool';
 import { ApiError } from '../errors';
 
+// Deleting years of positions can exceed the pool's query timeout.
+const DELETION_TIMEOUT_MS = 600_000;
+
 const USER_COLUMNS = `id, email, weight_kg AS "weightKg",
   email_alerts_enabled AS "emailAlertsEnabled", created_at AS "createdAt"`;
 
@@ -76,5 +79,10 @@ export async function deleteUser(
   client: pg.PoolClient,
   userId: string
 ): Promise<void> {
-  await client.query('DELETE FROM users WHERE id = $1', [userId]);
+  const query = {
+    text: 'DELETE FROM users WHERE id = $1',
+    values: [userId],
+    query_timeout: DELETION_TIMEOUT_MS,
+  };
+  await client.query(query);
 }
