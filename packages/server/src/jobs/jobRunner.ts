@@ -1,23 +1,21 @@
-// Runs each task when it is enqueued, and every minute, which also resumes the work of a crashed process.
+// Runs each task when it is enqueued, at start-up and every minute, which also resumes the work of a crashed process.
+// A job only requests a run and completes at once, so a slow task delays no other task and jobs do not accumulate.
 
-import {
-  Logger as JobQueueLogger,
-  parseCronItems,
-  run,
-  type TaskList,
-} from 'graphile-worker';
+import { Logger as JobQueueLogger, parseCronItems, run } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { ServerDependencies } from '../dependencies';
 import { createPool } from '../services/db/pool';
+import { createSerialExecutor, type SerialExecutor } from './serialExecutor';
 import { TASKS } from './tasks';
 
-const JOB_CONCURRENCY = 5;
-const JOB_QUEUE_POOL_SIZE = 5;
+const JOB_CONCURRENCY = 2;
+// One more connection listens for new jobs.
+const JOB_QUEUE_POOL_SIZE = JOB_CONCURRENCY + 1;
 const POLL_INTERVAL_MS = 1000;
 
 export interface JobRunner {
-  /** Resolves when the jobs in progress have finished. */
+  /** Resolves when the tasks in progress have finished. */
   stop(): Promise<void>;
 }
 
@@ -31,16 +29,18 @@ function createJobQueueLogger(logger: Logger): JobQueueLogger {
   });
 }
 
-function createTaskList(dependencies: ServerDependencies): TaskList {
-  const taskList: TaskList = {};
-  for (const [taskName, runTask] of Object.entries(TASKS)) {
-    // A failed job would stay in the queue's table. The next scheduled run is the retry.
-    taskList[taskName] = () =>
-      runTask(dependencies).catch(error =>
+function createTaskExecutors(
+  dependencies: ServerDependencies,
+  signal: AbortSignal
+): (SerialExecutor & { taskName: string })[] {
+  return Object.entries(TASKS).map(([taskName, runTask]) => {
+    // The next scheduled run is the retry.
+    const runAndLogFailure = (): Promise<void> =>
+      runTask(dependencies, signal).catch(error =>
         dependencies.logger.error({ err: error, taskName }, 'Task failed')
       );
-  }
-  return taskList;
+    return { taskName, ...createSerialExecutor(runAndLogFailure, signal) };
+  });
 }
 
 export async function startJobRunner(
@@ -52,13 +52,17 @@ export async function startJobRunner(
     types: pg.types,
     max: JOB_QUEUE_POOL_SIZE,
   });
+  const shutdown = new AbortController();
+  const tasks = createTaskExecutors(dependencies, shutdown.signal);
   const runner = await run({
     pgPool,
     concurrency: JOB_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     logger: createJobQueueLogger(logger),
-    taskList: createTaskList(dependencies),
+    taskList: Object.fromEntries(
+      tasks.map(task => [task.taskName, task.requestRun])
+    ),
     parsedCronItems: parseCronItems(
       Object.keys(TASKS).map(task => ({
         task,
@@ -67,9 +71,12 @@ export async function startJobRunner(
       }))
     ),
   });
+  tasks.forEach(task => task.requestRun());
   return {
     async stop() {
       await runner.stop();
+      shutdown.abort();
+      await Promise.all(tasks.map(task => task.waitUntilIdle()));
       await pgPool.end();
     },
   };

@@ -11,9 +11,10 @@ import { enqueueJob } from '../services/db/jobQueue';
 
 const EMAIL_CONCURRENCY = 5;
 
-/** Emails the alerts that no phone has acknowledged. A failed email stays pending for the next run. */
+/** Emails the alerts that no phone has acknowledged. A failed email stays pending for a later run. */
 export async function sendAlertEmails(
-  dependencies: ServerDependencies
+  dependencies: ServerDependencies,
+  signal?: AbortSignal
 ): Promise<void> {
   const { pool, clock, logger } = dependencies;
   const now = clock.getCurrentTime();
@@ -22,6 +23,9 @@ export async function sendAlertEmails(
 
   let hasSentEmail = false;
   for (let index = 0; index < ownerIds.length; index += EMAIL_CONCURRENCY) {
+    if (signal?.aborted) {
+      break;
+    }
     const results = await Promise.all(
       ownerIds
         .slice(index, index + EMAIL_CONCURRENCY)

@@ -1,7 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { fetchAlertPage, raiseSpeedAlerts } from '../../../test/alertFactories';
 import { createTestBike } from '../../../test/factories';
+import { countQueuedJobs } from '../../../test/jobQueue';
 import { acknowledgeAlert, connectPhone } from '../../../test/pushClient';
 import { startTestServer } from '../../../test/testServer';
 import { sendAlertEmails } from '../sendAlertEmails';
@@ -134,9 +135,31 @@ describe('sendAlertEmails', () => {
     await runTaskAfter(MINUTE_MS);
 
     smtpServer.setAvailable(true);
-    await runTaskAfter(SECOND_MS);
+    await runTaskAfter(15 * SECOND_MS);
 
     expect(listSubjects(owner)).toHaveLength(1);
+  });
+
+  it('does not retry a failed email within 15 s', async () => {
+    const { owner } = await createBikeWithAlert();
+    smtpServer.setAvailable(false);
+    await runTaskAfter(MINUTE_MS);
+
+    smtpServer.setAvailable(true);
+    await runTaskAfter(15 * SECOND_MS - 1);
+
+    expect(listSubjects(owner)).toEqual([]);
+  });
+
+  it('enqueues no job while the mail server is unavailable', async () => {
+    await createBikeWithAlert();
+    const initialJobCount = await countQueuedJobs(server);
+    smtpServer.setAvailable(false);
+    onTestFinished(() => smtpServer.setAvailable(true));
+
+    await runTaskAfter(MINUTE_MS);
+
+    expect(await countQueuedJobs(server)).toBe(initialJobCount);
   });
 
   it("continues after one owner's email fails", async () => {

@@ -54,14 +54,16 @@ export async function claimAlertEmail(
   return rows[0]?.email;
 }
 
+/** Makes the claim that lasts until `nextEmailAt` end at `releaseAt`. */
 export async function releaseAlertEmailClaim(
   database: Queryable,
   ownerId: string,
-  nextEmailAt: Date
+  nextEmailAt: Date,
+  releaseAt: Date
 ): Promise<void> {
   await database.query(
-    'UPDATE users SET next_alert_email_at = DEFAULT WHERE id = $1 AND next_alert_email_at = $2',
-    [ownerId, nextEmailAt]
+    'UPDATE users SET next_alert_email_at = $3 WHERE id = $1 AND next_alert_email_at = $2',
+    [ownerId, nextEmailAt, releaseAt]
   );
 }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@spokewatch/shared';
+import { MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
 import type { ServerDependencies } from '../../dependencies';
 import { createAlertEmailMessage } from './alertEmailMessage';
 import {
@@ -9,6 +9,8 @@ import {
 } from './alertEmailQueries';
 
 export const MIN_EMAIL_INTERVAL_MS = MINUTE_MS;
+// Every alert starts a run. Without this delay, each run would retry every failed email.
+const RETRY_DELAY_MS = 15 * SECOND_MS;
 
 /**
  * Sends one email with all of the owner's waiting alerts, unless one was sent
@@ -25,19 +27,19 @@ export async function emailWaitingAlerts(
     return false;
   }
 
-  let isSent = false;
-  try {
-    const alerts = await listAlertsToEmail(pool, ownerId);
-    const message = createAlertEmailMessage(recipient, alerts);
-    if (message) {
-      await mailer.sendMail(message);
-      isSent = true;
-      await deletePendingEmails(pool, alerts);
-    }
-    return isSent;
-  } finally {
-    if (!isSent) {
-      await releaseAlertEmailClaim(pool, ownerId, nextEmailAt);
-    }
+  const alerts = await listAlertsToEmail(pool, ownerId);
+  const message = createAlertEmailMessage(recipient, alerts);
+  if (!message) {
+    await releaseAlertEmailClaim(pool, ownerId, nextEmailAt, now);
+    return false;
   }
+  try {
+    await mailer.sendMail(message);
+  } catch (error) {
+    const retryAt = new Date(now.getTime() + RETRY_DELAY_MS);
+    await releaseAlertEmailClaim(pool, ownerId, nextEmailAt, retryAt);
+    throw error;
+  }
+  await deletePendingEmails(pool, alerts);
+  return true;
 }
