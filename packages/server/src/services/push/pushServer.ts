@@ -20,22 +20,24 @@ export interface PushServer {
   close(): Promise<void>;
 }
 
-/** Terminates each socket that has not answered the previous ping frame. */
-function startHeartbeat(server: WebSocketServer): NodeJS.Timeout {
-  const socketsAwaitingPong = new WeakSet<WebSocket>();
-  server.on('connection', socket =>
-    socket.on('pong', () => socketsAwaitingPong.delete(socket))
-  );
-  return setInterval(() => {
-    for (const socket of server.clients) {
-      if (socketsAwaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        socketsAwaitingPong.add(socket);
-        socket.ping();
-      }
+/**
+ * Terminates `socket` if it has not answered the previous ping frame. Each socket
+ * has its own timer, because pinging all at once would block the event loop.
+ */
+function startHeartbeat(socket: WebSocket): void {
+  let isAwaitingPong = false;
+  const interval = setInterval(() => {
+    if (isAwaitingPong) {
+      socket.terminate();
+    } else {
+      isAwaitingPong = true;
+      socket.ping();
     }
   }, PING_INTERVAL_MS);
+  socket.on('pong', () => {
+    isAwaitingPong = false;
+  });
+  socket.on('close', () => clearInterval(interval));
 }
 
 async function closeWebSocketServer(server: WebSocketServer): Promise<void> {
@@ -71,16 +73,15 @@ export async function startPushServer(
   server.on('connection', socket =>
     handleSocket(dependencies, registry, socket)
   );
+  server.on('connection', startHeartbeat);
   httpServer.on('upgrade', (request, tcpSocket, head) =>
     server.handleUpgrade(request, tcpSocket, head, socket =>
       server.emit('connection', socket, request)
     )
   );
-  const heartbeatInterval = startHeartbeat(server);
 
   return {
     async close() {
-      clearInterval(heartbeatInterval);
       await Promise.all([
         closeWebSocketServer(server),
         channelListener.close(),
