@@ -1,7 +1,7 @@
 // The phone app's browser preview in Chromium, against a test server.
 
 import { fileURLToPath } from 'node:url';
-import { createServer as createViteServer } from 'vite';
+import { createLogger, createServer as createViteServer } from 'vite';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { launchChromium, PHONE_VIEWPORT } from '../../test/chromium';
 import { createPosition, createTestBike } from '../../test/factories';
@@ -15,7 +15,7 @@ function resolvePath(relativePath) {
 }
 
 /** Returns the URL of a preview whose API is `server`. */
-async function startPreview(server) {
+async function startPreview(server, customLogger) {
   vi.stubEnv('PORT', String(server.listeners.httpPort));
   vi.stubEnv('NODE_ENV', 'development');
   const viteServer = await createViteServer({
@@ -23,6 +23,7 @@ async function startPreview(server) {
     // A preview that is already running uses the default directory.
     cacheDir: resolvePath('../../node_modules/.vite-preview-test'),
     logLevel: 'error',
+    customLogger,
     server: { host: '127.0.0.1', port: 0, watch: null },
   });
   onTestFinished(() => viteServer.close());
@@ -36,9 +37,14 @@ describe('the preview', () => {
     onTestFinished(server.stop);
     const { owner, tracker } = await createTestBike(server);
     await tracker.sendPositions(createPosition(server.clock.getTimestamp()));
-    const previewUrl = await startPreview(server);
+    const viteLogger = createLogger('error');
+    const previewUrl = await startPreview(server, viteLogger);
     const browser = await launchChromium();
-    onTestFinished(() => browser.close());
+    onTestFinished(() => {
+      // Closing the browser can reset the push socket, which Vite's proxy logs as an error.
+      viteLogger.error = () => {};
+      return browser.close();
+    });
     const page = await browser.newPage({ viewport: PHONE_VIEWPORT });
     page.setDefaultTimeout(TIMEOUT_MS / 2);
     await page.goto(previewUrl);
