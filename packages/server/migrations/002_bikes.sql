@@ -10,7 +10,7 @@ CREATE TABLE trackers (
   -- The end of the most recent pairing. Null if the tracker has had no earlier owner.
   unpaired_at timestamptz,
   -- The only data kept while the tracker is unpaired. Pairing moves both to bike_states.
-  unpaired_fix jsonb,
+  unpaired_fix json,
   unpaired_report_at timestamptz,
   CHECK (secret_hash IS NOT NULL OR imei IS NOT NULL)
 );
@@ -27,12 +27,13 @@ CREATE TABLE bikes (
 CREATE INDEX bikes_owner_index ON bikes (owner_id);
 CREATE UNIQUE INDEX bikes_paired_tracker_index ON bikes (tracker_id) WHERE state <> 'unpaired';
 
--- Every report rewrites its bike's row. The fillfactor leaves room for heap-only updates.
+-- Every report rewrites its bike's row. The fillfactor leaves room for heap-only updates,
+-- and json is written and read without the conversion that jsonb needs.
 CREATE TABLE bike_states (
   bike_id uuid PRIMARY KEY REFERENCES bikes ON DELETE CASCADE,
   last_report_at timestamptz,
-  latest_fix jsonb,
-  detection_state jsonb
+  latest_fix json,
+  detection_state json
 ) WITH (fillfactor = 50);
 
 CREATE TABLE positions (

@@ -98,6 +98,7 @@ CREATE TABLE pending_alert_emails (
   PRIMARY KEY (bike_id, alert_id),
   FOREIGN KEY (bike_id, alert_id) REFERENCES alerts ON DELETE CASCADE
 );
+CREATE INDEX pending_alert_emails_due_index ON pending_alert_emails (due_at);
 
 ALTER TABLE users ADD next_alert_email_at timestamptz NOT NULL DEFAULT '-infinity';
 

@@ -9,10 +9,14 @@ const MAX_REPORT_BYTE_COUNT = 1024 * 1024;
 
 const readJsonBody = promisify(parseJsonBody(MAX_REPORT_BYTE_COUNT));
 
-/** Returns the most that the body parser will buffer. The size of a chunked or compressed body is unknown. */
-function getMaxBodyByteCount({ headers }: Request): number {
-  if (headers['transfer-encoding'] || headers['content-encoding']) {
+/** Returns the most that the body parser will buffer. */
+function getMaxBodyByteCount(request: Request): number {
+  const { headers } = request;
+  if (headers['content-encoding']) {
     return MAX_REPORT_BYTE_COUNT;
+  }
+  if (headers['transfer-encoding']) {
+    return request.complete ? request.readableLength : MAX_REPORT_BYTE_COUNT;
   }
   return Math.min(
     Number(headers['content-length'] ?? 0),

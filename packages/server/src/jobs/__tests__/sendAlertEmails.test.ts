@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { fetchAlertPage, raiseSpeedAlerts } from '../../../test/alertFactories';
-import { createTestBike } from '../../../test/factories';
+import { createTestBike, sendConcurrently } from '../../../test/factories';
 import { countQueuedJobs } from '../../../test/jobQueue';
 import { acknowledgeAlert, connectPhone } from '../../../test/pushClient';
 import { startTestServer } from '../../../test/testServer';
@@ -149,6 +149,23 @@ describe('sendAlertEmails', () => {
     await runTaskAfter(15 * SECOND_MS - 1);
 
     expect(listSubjects(owner)).toEqual([]);
+  });
+
+  it('gets one job for each second in which alerts were raised', async () => {
+    const fleet = await sendConcurrently(3, () => createTestBike(server));
+    const initialJobCount = await countQueuedJobs(server);
+    const reportFall = ({ tracker }) =>
+      tracker.sendReport({
+        events: [{ type: 'fall', ts: clock.getTimestamp() }],
+      });
+
+    clock.advanceTime(SECOND_MS);
+    await reportFall(fleet[0]);
+    await reportFall(fleet[1]);
+    clock.advanceTime(SECOND_MS);
+    await reportFall(fleet[2]);
+
+    expect(await countQueuedJobs(server)).toBe(initialJobCount + 2);
   });
 
   it('enqueues no job while the mail server is unavailable', async () => {

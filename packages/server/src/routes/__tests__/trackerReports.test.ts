@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
@@ -162,6 +164,25 @@ describe('POST /tracker/reports', () => {
     await tracker
       .sendReport({ positions: createBacklog(positionCount) })
       .expect(expectedStatus);
+  });
+
+  it('does not count small chunked reports as 1 MB each', async () => {
+    const { tracker } = await createTestBike(server);
+    const headers = {
+      Authorization: `Bearer ${tracker.secret}`,
+      'Transfer-Encoding': 'chunked',
+    };
+
+    const statuses = await sendConcurrently(20, async () => {
+      const request = createRequest(`${server.url}/tracker/reports`, {
+        method: 'POST',
+        headers,
+      });
+      const [response] = await once(request.end('{}'), 'response');
+      return response.resume().statusCode;
+    });
+
+    expect(statuses).toEqual(Array(20).fill(200));
   });
 
   it('stores concurrent reports under their own bikes', async () => {

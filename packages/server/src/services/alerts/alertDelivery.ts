@@ -2,7 +2,11 @@ import { SECOND_MS } from '@spokewatch/shared';
 import type pg from 'pg';
 import { enqueueJob } from '../db/jobQueue';
 import { publishAlerts } from '../push/pushQueries';
-import { type BikeEvent, insertEnabledAlerts } from './alertIngestQueries';
+import {
+  type BikeEvent,
+  hasEmailDueInSecond,
+  insertEnabledAlerts,
+} from './alertIngestQueries';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -16,9 +20,16 @@ export async function raiseAlerts(
     return;
   }
   const emailDueAt = new Date(now.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS);
+  // One job serves every email that becomes due in the same second.
+  const jobAtMs = Math.ceil(emailDueAt.getTime() / SECOND_MS) * SECOND_MS;
+  const isJobEnqueued = await hasEmailDueInSecond(client, new Date(jobAtMs));
+
   const alerts = await insertEnabledAlerts(client, events, now, emailDueAt);
-  if (alerts.length > 0) {
-    await publishAlerts(client, alerts);
-    await enqueueJob(client, 'sendAlertEmails', ACKNOWLEDGEMENT_TIMEOUT_MS);
+  if (alerts.length === 0) {
+    return;
+  }
+  await publishAlerts(client, alerts);
+  if (!isJobEnqueued) {
+    await enqueueJob(client, 'sendAlertEmails', jobAtMs - now.getTime());
   }
 }

@@ -45,6 +45,20 @@ export async function listNearbyFallAlerts(
   return rows;
 }
 
+/** Returns whether a pending email becomes due in the second that ends at `endAt`. */
+export async function hasEmailDueInSecond(
+  client: pg.PoolClient,
+  endAt: Date
+): Promise<boolean> {
+  const { rowCount } = await client.query({
+    name: 'hasEmailDueInSecond',
+    text: `SELECT FROM pending_alert_emails
+           WHERE due_at <= $1 AND due_at > $1 - interval '1 second' LIMIT 1`,
+    values: [endAt],
+  });
+  return rowCount === 1;
+}
+
 /**
  * Stores an alert and its pending email for each event whose toggles are on.
  * The toggles are applied here, so that a report with no event never reads them.
@@ -55,8 +69,6 @@ export async function insertEnabledAlerts(
   sentAt: Date,
   emailDueAt: Date
 ): Promise<OwnerAlert[]> {
-  // The planner assumes 100 events, and without this filter it scans all of bikes.
-  const bikeIds = [...new Set(events.map(event => event.bikeId))];
   const { rows } = await client.query<AlertRow>({
     name: 'insertEnabledAlerts',
     text: `WITH inserted AS (
@@ -66,7 +78,7 @@ export async function insertEnabledAlerts(
              FROM ROWS FROM (json_to_recordset($1) AS (
                     "bikeId" uuid, type text, "timestampMs" float8, lat float8, lon float8,
                     "speedKmh" float8, "geofenceId" uuid)) WITH ORDINALITY AS event
-             JOIN bikes ON bikes.id = "bikeId" AND bikes.id = ANY($4)
+             JOIN bikes ON bikes.id = "bikeId"
              LEFT JOIN geofences ON geofences.id = "geofenceId"
              WHERE CASE event.type
                      WHEN 'speed' THEN speed_alert_enabled
@@ -82,9 +94,9 @@ export async function insertEnabledAlerts(
              SELECT bike_id, id, $3 FROM inserted
            )
            SELECT ${ALERT_COLUMNS}
-           FROM inserted AS alerts JOIN bikes ON bikes.id = alerts.bike_id AND bikes.id = ANY($4)
+           FROM inserted AS alerts JOIN bikes ON bikes.id = alerts.bike_id
            ORDER BY alerts.sequence_number`,
-    values: [JSON.stringify(events), sentAt, emailDueAt, bikeIds],
+    values: [JSON.stringify(events), sentAt, emailDueAt],
   });
   return rows.map(convertRowToOwnerAlert);
 }

@@ -16,7 +16,7 @@ import {
 /** A report with more items is a backlog. Backlogs have their own queue, so that they do not delay alerts. */
 const MAX_LIVE_ITEM_COUNT = 20;
 // Together with authentication, ingest uses at most 5 of the pool's 10 connections.
-const LIVE_QUEUE_LIMITS = { maxBatchSize: 128, maxConcurrency: 2 };
+const LIVE_QUEUE_LIMITS = { maxBatchSize: 100, maxConcurrency: 2 };
 const BACKLOG_QUEUE_LIMITS = { maxBatchSize: 8, maxConcurrency: 2 };
 const MIN_LOCK_RETRY_DELAY_MS = 2;
 const MAX_LOCK_RETRY_DELAY_MS = 200;

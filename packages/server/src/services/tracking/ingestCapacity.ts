@@ -1,7 +1,10 @@
 // Bounds the memory of the reports that this process has received and not yet answered.
 
+import { SECOND_MS } from '@spokewatch/shared';
+import type { Logger } from 'pino';
 import { ApiError } from '../errors';
 
+const WARNING_INTERVAL_MS = 10 * SECOND_MS;
 const MEBIBYTE = 1024 * 1024;
 export const MAX_PENDING_REPORT_COUNT = 5000;
 export const MAX_PENDING_BYTE_COUNT = 32 * MEBIBYTE;
@@ -21,19 +24,23 @@ export interface IngestCapacity {
   ): Promise<Result>;
 }
 
-function assertWithinLimit(name: string, value: number, limit: number): void {
-  if (value > limit) {
-    throw new ApiError(
-      'service_unavailable',
-      `The limit of ${limit} ${name} was reached`
-    );
-  }
-}
-
-export function createIngestCapacity(): IngestCapacity {
+export function createIngestCapacity(logger: Logger): IngestCapacity {
+  let nextWarningMs = 0;
   let reportCount = 0;
   let totalByteCount = 0;
   const byteCountByTrackerId = new Map<string, number>();
+
+  function assertWithinLimit(name: string, value: number, limit: number): void {
+    if (value <= limit) {
+      return;
+    }
+    const message = `The limit of ${limit} ${name} was reached`;
+    if (performance.now() >= nextWarningMs) {
+      nextWarningMs = performance.now() + WARNING_INTERVAL_MS;
+      logger.warn(message);
+    }
+    throw new ApiError('service_unavailable', message);
+  }
 
   function getTrackerByteCount(trackerId: string): number {
     return byteCountByTrackerId.get(trackerId) ?? 0;

@@ -62,7 +62,7 @@ export async function saveTrackerStates(
     name: 'saveTrackerStates',
     text: `WITH states AS (
              SELECT * FROM json_to_recordset($1) AS state(
-               "trackerId" uuid, "bikeId" uuid, "latestFix" jsonb, "detectionState" jsonb)
+               "trackerId" uuid, "bikeId" uuid, "latestFix" json, "detectionState" json)
            ), unpaired_trackers AS (
              UPDATE trackers SET unpaired_fix = "latestFix", unpaired_report_at = $2
              FROM states WHERE trackers.id = "trackerId" AND "bikeId" IS NULL

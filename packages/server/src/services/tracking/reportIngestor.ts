@@ -26,7 +26,7 @@ export interface ReportIngestor {
 export function createReportIngestor(
   dependencies: ServerDependencies
 ): ReportIngestor {
-  const { pool, clock } = dependencies;
+  const { pool, clock, logger } = dependencies;
   const requestLimiter = createRequestLimiter();
   const commitReport = createReportCommitter(dependencies);
   const authenticationQueue = createBatchQueue<string, string | undefined>({
@@ -37,7 +37,7 @@ export function createReportIngestor(
   });
 
   return {
-    capacity: createIngestCapacity(),
+    capacity: createIngestCapacity(logger),
     async authenticateTracker(secret) {
       const trackerId = await authenticationQueue.processItem(
         hashSecret(secret)

@@ -29,6 +29,7 @@ import {
 } from '../../../../test/teltonikaTestListener';
 import { startTestServer } from '../../../../test/testServer';
 import { ApiError } from '../../errors';
+import { MAX_TRACKER_BYTE_COUNT } from '../../tracking/ingestCapacity';
 import { createReportIngestor } from '../../tracking/reportIngestor';
 import { startTeltonikaListener } from '../teltonikaListener';
 import {
@@ -329,6 +330,20 @@ describe('failures', () => {
       expect(await device.waitForClose()).toHaveLength(0);
     }
   );
+
+  it('does not acknowledge a frame that exceeds the ingest capacity', async () => {
+    const { tracker, bike } = await createTestBike(server);
+    const device = await listener.connectTracker(tracker);
+    ingestor.capacity.reserveBytes(
+      bike.trackerId,
+      MAX_TRACKER_BYTE_COUNT,
+      () => new Promise(() => {})
+    );
+
+    device.sendBytes(createFrame(1));
+
+    expect(await device.waitForClose()).toHaveLength(0);
+  });
 
   it('accepts a resend from a tracker that reset its connection during a commit', async () => {
     const tracker = await createTestTracker(server);

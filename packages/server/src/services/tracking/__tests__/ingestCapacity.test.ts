@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createLogger } from '../../logger';
 import {
   createIngestCapacity,
   MAX_PENDING_REPORT_COUNT,
@@ -6,13 +7,14 @@ import {
   SMALL_REPORT_BYTE_COUNT,
 } from '../ingestCapacity';
 
+const logger = createLogger('silent');
 const REFUSAL = { code: 'service_unavailable' };
 const createPendingPromise = () => new Promise(() => {});
 const storeReport = async () => 'stored';
 
 describe('createIngestCapacity', () => {
   it('refuses a report above MAX_PENDING_REPORT_COUNT', async () => {
-    const capacity = createIngestCapacity();
+    const capacity = createIngestCapacity(logger);
     for (let index = 0; index < MAX_PENDING_REPORT_COUNT; index++) {
       capacity.reserveReport(createPendingPromise);
     }
@@ -23,7 +25,7 @@ describe('createIngestCapacity', () => {
   });
 
   it('stops counting a report that has failed', async () => {
-    const capacity = createIngestCapacity();
+    const capacity = createIngestCapacity(logger);
     await Promise.allSettled(
       Array.from({ length: MAX_PENDING_REPORT_COUNT }, () =>
         capacity.reserveReport(() => Promise.reject(new Error('Commit failed')))
@@ -34,7 +36,7 @@ describe('createIngestCapacity', () => {
   });
 
   it('refuses only the tracker that has reached MAX_TRACKER_BYTE_COUNT', async () => {
-    const capacity = createIngestCapacity();
+    const capacity = createIngestCapacity(logger);
     capacity.reserveBytes(
       'first',
       MAX_TRACKER_BYTE_COUNT,
@@ -50,7 +52,7 @@ describe('createIngestCapacity', () => {
   });
 
   it("limits the number of one tracker's empty reports", async () => {
-    const capacity = createIngestCapacity();
+    const capacity = createIngestCapacity(logger);
     const maxReportCount = MAX_TRACKER_BYTE_COUNT / SMALL_REPORT_BYTE_COUNT;
     for (let index = 0; index < maxReportCount; index++) {
       capacity.reserveBytes('tracker', 0, createPendingPromise);
