@@ -22,9 +22,10 @@ export async function raiseAlerts(
   const emailDueAt = new Date(now.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS);
   // One job serves every email that becomes due in the same second.
   const jobAtMs = Math.ceil(emailDueAt.getTime() / SECOND_MS) * SECOND_MS;
-  const isJobEnqueued = await hasEmailDueInSecond(client, new Date(jobAtMs));
-
-  const alerts = await insertEnabledAlerts(client, events, now, emailDueAt);
+  const [isJobEnqueued, alerts] = await Promise.all([
+    hasEmailDueInSecond(client, new Date(jobAtMs)),
+    insertEnabledAlerts(client, events, now, emailDueAt),
+  ]);
   if (alerts.length === 0) {
     return;
   }

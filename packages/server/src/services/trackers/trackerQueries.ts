@@ -32,13 +32,13 @@ export async function lockTrackers(
 export async function lockAvailableTrackers(
   client: pg.PoolClient,
   trackerIds: string[]
-): Promise<string[]> {
+): Promise<Set<string>> {
   const { rows } = await client.query<{ id: string }>({
     name: 'lockAvailableTrackers',
     text: 'SELECT id FROM trackers WHERE id = ANY($1) FOR NO KEY UPDATE SKIP LOCKED',
     values: [trackerIds],
   });
-  return rows.map(row => row.id);
+  return new Set(rows.map(row => row.id));
 }
 
 export async function lockTrackerByFrameNumber(

@@ -1,5 +1,8 @@
 // Stores the reports of many trackers in one transaction. Each step is one
 // statement for the whole batch, and none if the batch has no such work.
+//
+// The steps in a Promise.all are pipelined: they run in order, in one round trip.
+// Only the last may have several statements, or one could follow the ROLLBACK.
 
 import type { TrackerReportResponse } from '@spokewatch/shared';
 import type pg from 'pg';
@@ -82,29 +85,48 @@ function acceptSubmissions(
   return { results, bikeReports };
 }
 
+/** Omits the trackers that another transaction has locked. */
+async function lockTrackerContexts(
+  client: pg.PoolClient,
+  trackerIds: string[]
+): Promise<TrackerContext[]> {
+  const [lockedIds, contexts] = await Promise.all([
+    lockAvailableTrackers(client, trackerIds),
+    listTrackerContexts(client, trackerIds),
+  ]);
+  return contexts.filter(context => lockedIds.has(context.trackerId));
+}
+
+async function applyDetection(
+  client: pg.PoolClient,
+  contexts: TrackerContext[],
+  bikeReports: BikeReport[],
+  now: Date
+): Promise<void> {
+  const reports = await recordSensorEvents(client, bikeReports);
+  const fallAlerts = await listNearbyFallAlerts(client, reports);
+  const changes = detectBatchChanges(contexts, reports, fallAlerts);
+  await Promise.all([
+    saveTrackerStates(client, changes.trackerStates, now),
+    updateLastInside(client, changes.changedGeofences),
+    updateMovedAlertSuppression(client, changes.unsuppressedBikeIds, null),
+    raiseAlerts(client, changes.events, now),
+  ]);
+  await scheduleRideUpdates(client, changes.ingestedFixes, now);
+}
+
 async function storeReports(
   client: pg.PoolClient,
   clock: Clock,
   submissions: readonly ReportSubmission[]
 ): Promise<CommitResult[]> {
-  const trackerIds = await lockAvailableTrackers(
-    client,
-    submissions.map(submission => submission.trackerId)
-  );
-  const contexts = await listTrackerContexts(client, trackerIds);
+  const trackerIds = submissions.map(submission => submission.trackerId);
+  const contexts = await lockTrackerContexts(client, trackerIds);
   const { results, bikeReports } = acceptSubmissions(submissions, contexts);
-
-  await insertPositions(client, bikeReports);
-  const reports = await recordSensorEvents(client, bikeReports);
-  const fallAlerts = await listNearbyFallAlerts(client, reports);
-  const changes = detectBatchChanges(contexts, reports, fallAlerts);
-
-  const now = clock.getCurrentTime();
-  await saveTrackerStates(client, changes.trackerStates, now);
-  await updateLastInside(client, changes.changedGeofences);
-  await updateMovedAlertSuppression(client, changes.unsuppressedBikeIds, null);
-  await raiseAlerts(client, changes.events, now);
-  await scheduleRideUpdates(client, changes.ingestedFixes, now);
+  await Promise.all([
+    insertPositions(client, bikeReports),
+    applyDetection(client, contexts, bikeReports, clock.getCurrentTime()),
+  ]);
   return results;
 }
 
