@@ -22,12 +22,30 @@ export interface TrackerContext extends TrackerState {
   geofences: GeofenceState[];
 }
 
+/** Geofences are most of a row, and an array is parsed faster than an object. */
+type GeofenceTuple = [
+  id: string,
+  lat: number,
+  lon: number,
+  radiusM: number,
+  lastInside: boolean | null,
+];
+
+interface TrackerContextRow extends Omit<TrackerContext, 'geofences'> {
+  geofences: GeofenceTuple[];
+}
+
+function convertTupleToGeofence(tuple: GeofenceTuple): GeofenceState {
+  const [id, lat, lon, radiusM, lastInside] = tuple;
+  return { id, lat, lon, radiusM, lastInside };
+}
+
 /** Call it after locking the trackers, in a separate statement, so that its snapshot includes the previous lock holder's writes. */
 export async function listTrackerContexts(
   client: pg.PoolClient,
   trackerIds: string[]
 ): Promise<TrackerContext[]> {
-  const { rows } = await client.query<TrackerContext>({
+  const { rows } = await client.query<TrackerContextRow>({
     name: 'listTrackerContexts',
     text: `SELECT trackers.id AS "trackerId",
                   bikes.id AS "bikeId",
@@ -39,9 +57,8 @@ export async function listTrackerContexts(
                   bike_states.detection_state AS "detectionState",
                   (extract(epoch FROM bikes.moved_alert_suppressed_until) * 1000)::float8
                     AS "movedSuppressedUntilMs",
-                  (SELECT coalesce(json_agg(geofence), '[]')
-                   FROM (SELECT id, lat, lon, radius_m AS "radiusM", last_inside AS "lastInside"
-                         FROM geofences WHERE geofences.bike_id = bikes.id) AS geofence
+                  (SELECT coalesce(json_agg(json_build_array(id, lat, lon, radius_m, last_inside)), '[]')
+                   FROM geofences WHERE geofences.bike_id = bikes.id
                   ) AS geofences
            FROM trackers
            LEFT JOIN bikes ON bikes.tracker_id = trackers.id AND bikes.state <> 'unpaired'
@@ -49,7 +66,10 @@ export async function listTrackerContexts(
            WHERE trackers.id = ANY($1)`,
     values: [trackerIds],
   });
-  return rows;
+  return rows.map(row => ({
+    ...row,
+    geofences: row.geofences.map(convertTupleToGeofence),
+  }));
 }
 
 /** Writes each state to its bike, or to its tracker if that is unpaired. */
