@@ -2,12 +2,24 @@ import { promisify } from 'node:util';
 import type { TrackerReportResponse } from '@spokewatch/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import { getBearerToken } from '../middleware/authentication';
-import { parseJsonBody } from '../middleware/jsonBody';
+import { parseBufferedJsonBody, parseJsonBody } from '../middleware/jsonBody';
 import type { ReportIngestor } from '../services/tracking/reportIngestor';
 
 const MAX_REPORT_BYTE_COUNT = 1024 * 1024;
 
-const readJsonBody = promisify(parseJsonBody(MAX_REPORT_BYTE_COUNT));
+const parseBodyStream = promisify(parseJsonBody(MAX_REPORT_BYTE_COUNT));
+
+async function readJsonBody(
+  request: Request,
+  response: Response
+): Promise<unknown> {
+  const bufferedBody = parseBufferedJsonBody(request);
+  if (bufferedBody !== null) {
+    return bufferedBody;
+  }
+  await parseBodyStream(request, response);
+  return request.body;
+}
 
 /** Returns the most that the body parser will buffer. */
 function getMaxBodyByteCount(request: Request): number {
@@ -45,11 +57,8 @@ export function createTrackerReportHandler(
       const trackerId = await ingestor.authenticateTracker(secret);
       const byteCount = getMaxBodyByteCount(request);
       await capacity.reserveBytes(trackerId, byteCount, async () => {
-        await readJsonBody(request, response);
-        sendJson(
-          response,
-          await ingestor.submitReport(trackerId, request.body)
-        );
+        const body = await readJsonBody(request, response);
+        sendJson(response, await ingestor.submitReport(trackerId, body));
       });
     });
 }

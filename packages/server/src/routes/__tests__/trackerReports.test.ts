@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
+import { gzipSync } from 'node:zlib';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@spokewatch/shared';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
@@ -26,6 +27,16 @@ function createBacklog(positionCount) {
   return Array.from({ length: positionCount }, (_, index) =>
     createPosition(clock.getTimestamp(-index * SECOND_MS))
   );
+}
+
+/** Sends the headers and `body` in one write, and returns the status. */
+async function sendRawReport(tracker, body, headers = {}) {
+  const request = createRequest(`${server.url}/tracker/reports`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${tracker.secret}`, ...headers },
+  });
+  const [response] = await once(request.end(body), 'response');
+  return response.resume().statusCode;
 }
 
 describe('POST /tracker/reports', () => {
@@ -168,21 +179,41 @@ describe('POST /tracker/reports', () => {
 
   it('does not count small chunked reports as 1 MB each', async () => {
     const { tracker } = await createTestBike(server);
-    const headers = {
-      Authorization: `Bearer ${tracker.secret}`,
-      'Transfer-Encoding': 'chunked',
-    };
 
-    const statuses = await sendConcurrently(20, async () => {
-      const request = createRequest(`${server.url}/tracker/reports`, {
-        method: 'POST',
-        headers,
-      });
-      const [response] = await once(request.end('{}'), 'response');
-      return response.resume().statusCode;
-    });
+    const statuses = await sendConcurrently(20, () =>
+      sendRawReport(tracker, '{}', { 'Transfer-Encoding': 'chunked' })
+    );
 
     expect(statuses).toEqual(Array(20).fill(200));
+  });
+
+  it.each(['{"positions": [', 'null', '7'])(
+    'returns 400 for the body %s',
+    async body => {
+      const { tracker } = await createTestBike(server);
+
+      expect(await sendRawReport(tracker, body)).toBe(400);
+    }
+  );
+
+  it('returns 413 for a body over 1 MB', async () => {
+    const { tracker } = await createTestBike(server);
+
+    expect(await sendRawReport(tracker, '{}'.padEnd(1024 * 1024 + 1))).toBe(
+      413
+    );
+  });
+
+  it.each([
+    ['gzip', gzipSync, { 'Content-Encoding': 'gzip' }],
+    ['a byte order mark', text => `\uFEFF${text}`, {}],
+  ])('stores a report with %s', async (_name, encodeBody, headers) => {
+    const { tracker, bike } = await createTestBike(server);
+    const text = JSON.stringify({ positions: createBacklog(1) });
+
+    await sendRawReport(tracker, encodeBody(text), headers);
+
+    expect(await listStoredPositions(bike)).toHaveLength(1);
   });
 
   it('stores concurrent reports under their own bikes', async () => {
