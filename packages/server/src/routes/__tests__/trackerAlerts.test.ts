@@ -227,6 +227,14 @@ describe('/bikes/:id/moved-alert-suppression', () => {
     expect(await fetchAlertTypes(owner)).toEqual(['fall', 'speed']);
   });
 
+  it('does not suppress a late event from 20 minutes before it started', async () => {
+    const { owner, tracker } = await createSuppressedBike();
+
+    await sendEvents(tracker, createEvent('moved', -20 * MINUTE_MS, 40));
+
+    expect(await fetchAlertTypes(owner)).toEqual(['moved']);
+  });
+
   it('ends after 15 minutes', async () => {
     const { owner, tracker } = await createSuppressedBike();
 

@@ -1,5 +1,6 @@
 // Runs the rules over the items of one report, in time order. It has no side effects.
 
+import { MINUTE_MS, MOVED_ALERT_SUPPRESSION_MINUTES } from '@spokewatch/shared';
 import { reduceRideActivity } from '../rides/rideActivity';
 import { advanceLatestFix } from '../tracking/latestPosition';
 import type { LocatedEvent } from '../tracking/sensorEvents';
@@ -12,6 +13,9 @@ import { type GeofenceState, reduceGeofences } from './geofenceRule';
 import { reduceMovedEvent, reduceMovedFix } from './movedRule';
 import { parkAfterRide, selectRideEndFix } from './parking';
 import { reduceSpeed } from './speedRule';
+
+// The window starts 5 minutes before "It's me" was pressed, for a tracker whose clock or upload is behind.
+const SUPPRESSION_WINDOW_MS = (MOVED_ALERT_SUPPRESSION_MINUTES + 5) * MINUTE_MS;
 
 /** Everything about one bike that the rules read and change. */
 export interface BikeSnapshot {
@@ -28,9 +32,14 @@ function removeSuppressedEvents(
   { movedSuppressedUntilMs }: BikeSnapshot,
   movedEvents: DetectedEvent[]
 ): DetectedEvent[] {
-  return movedSuppressedUntilMs === null
-    ? movedEvents
-    : movedEvents.filter(event => event.timestampMs >= movedSuppressedUntilMs);
+  if (movedSuppressedUntilMs === null) {
+    return movedEvents;
+  }
+  const suppressedFromMs = movedSuppressedUntilMs - SUPPRESSION_WINDOW_MS;
+  return movedEvents.filter(
+    ({ timestampMs }) =>
+      timestampMs < suppressedFromMs || timestampMs >= movedSuppressedUntilMs
+  );
 }
 
 function reduceFix(bike: BikeSnapshot, fix: Fix): RuleResult<BikeSnapshot> {

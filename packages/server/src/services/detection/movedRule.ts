@@ -7,8 +7,9 @@ import {
   MINUTE_MS,
 } from '@spokewatch/shared';
 import {
+  getIdleDeadlineMs,
   isRideActive,
-  RIDE_IDLE_TIMEOUT_MS,
+  isRidingFix,
   RIDE_START_DURATION_MS,
   type RideActivity,
 } from '../rides/rideActivity';
@@ -36,7 +37,7 @@ function isDuringRide(ride: RideActivity, timestampMs: number): boolean {
     ride !== null &&
     isRideActive(ride) &&
     timestampMs >= ride.startMs + RIDE_START_DURATION_MS &&
-    timestampMs < ride.endMs + RIDE_IDLE_TIMEOUT_MS
+    timestampMs < getIdleDeadlineMs(ride)
   );
 }
 
@@ -101,7 +102,9 @@ export function reduceMovedFix(
       : previousState.lastMotionMs,
   };
   if (isDuringRide(rideActivity, fix.timestampMs)) {
-    return { state, events: [] };
+    // A riding fix shows that an event during a stop was the ride resuming.
+    const isMovedPending = state.isMovedPending && !isRidingFix(fix);
+    return { state: { ...state, isMovedPending }, events: [] };
   }
 
   const isEventConfirmed =
@@ -131,7 +134,7 @@ function reduceLateEvent(
     location !== null &&
     calculateDistanceM(location, latestFix) > PARKED_RADIUS_M;
 
-  // An event of an earlier parked period must not use up the alert of the current one.
+  // An event of an earlier parked period must not set hasMovedFired for the current one.
   if (timestampMs < state.startMs) {
     return hasMoved && !state.hasPreviousPeriodFired
       ? {
@@ -161,16 +164,19 @@ export function reduceMovedEvent(
     ...previousState,
     lastMotionMs: Math.max(previousState.lastMotionMs, timestampMs),
   };
-  if (
+  const isRideEvent =
     isDuringRide(rideActivity, timestampMs) ||
-    isDuringRide(state.lastEndedRide, timestampMs)
-  ) {
-    return { state, events: [] };
-  }
+    isDuringRide(state.lastEndedRide, timestampMs);
   if (latestFix !== null && timestampMs < latestFix.timestampMs) {
-    return reduceLateEvent(state, event, latestFix, rideActivity);
+    return isRideEvent
+      ? { state, events: [] }
+      : reduceLateEvent(state, event, latestFix, rideActivity);
   }
-  if (calculateDisplacementM(state, location) > getParkedRadiusM(accuracyM)) {
+  // A ride stays active for 5 minutes after the bike is parked. An event in that time can be a theft, so it stays pending.
+  if (
+    !isRideEvent &&
+    calculateDisplacementM(state, location) > getParkedRadiusM(accuracyM)
+  ) {
     return fireMoved(state, timestampMs, location);
   }
   return { state: { ...state, isMovedPending: true }, events: [] };

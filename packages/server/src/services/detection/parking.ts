@@ -1,9 +1,13 @@
 // The parked period: where the bike was left, and what has happened to it since.
 
-import { calculateDistanceM, type Coordinates } from '@spokewatch/shared';
 import {
+  calculateDistanceM,
+  type Coordinates,
+  MINUTE_MS,
+} from '@spokewatch/shared';
+import {
+  getIdleDeadlineMs,
   isRideActive,
-  RIDE_IDLE_TIMEOUT_MS,
   type RideActivity,
   type RideInterval,
 } from '../rides/rideActivity';
@@ -13,6 +17,8 @@ import type { Fix } from '../tracking/trackerReport';
 export const PARKED_RADIUS_M = 30;
 /** The distance from the parked fix that poor reception explains. */
 export const MAX_DRIFT_RADIUS_M = 500;
+/** Above a parked tracker's reporting interval. */
+const MAX_FIRST_STOP_DELAY_MS = 15 * MINUTE_MS;
 
 export interface ParkingState {
   /** The parked fix. Null until the bike has a fix. */
@@ -64,6 +70,7 @@ export function selectRideEndFix(lastRideFix: Fix, nextFix: Fix): Fix {
   const isNextFixFirstStop =
     lastRideFix.moving &&
     !nextFix.moving &&
+    nextFix.timestampMs - lastRideFix.timestampMs <= MAX_FIRST_STOP_DELAY_MS &&
     calculateDistanceM(lastRideFix, nextFix) <= MAX_DRIFT_RADIUS_M;
   return isNextFixFirstStop ? nextFix : lastRideFix;
 }
@@ -82,8 +89,12 @@ export function parkAfterRide(
   ) {
     return state;
   }
-  const endedAtMs = ride.endMs + RIDE_IDLE_TIMEOUT_MS;
+  const endedAtMs = getIdleDeadlineMs(ride);
   return timestampMs < endedAtMs
     ? state
-    : { ...startParkedPeriod(state, location, endedAtMs), lastEndedRide: ride };
+    : {
+        ...startParkedPeriod(state, location, endedAtMs),
+        isMovedPending: state.isMovedPending,
+        lastEndedRide: ride,
+      };
 }

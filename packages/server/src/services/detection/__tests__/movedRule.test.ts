@@ -144,6 +144,41 @@ describe('a moved event around a ride', () => {
     expect(runDetection([...RIDE, createMovedEvent(599, 1100)])).toEqual([]);
   });
 
+  it('stays pending in the 5 minutes after the last riding fix', () => {
+    const items = [
+      ...RIDE,
+      createFix(310, 1000),
+      createMovedEvent(540, 1000),
+      createFix(910, 1300),
+    ];
+
+    expect(runDetection(items)).toEqual(['moved at 910']);
+  });
+
+  it('does not fire for a bike that is locked after the ride and stays there', () => {
+    const items = [
+      ...RIDE,
+      createMovedEvent(330, 1000),
+      createFix(340, 1000),
+      createFix(940, 1005),
+      createFix(1540, 1100),
+    ];
+
+    expect(runDetection(items)).toEqual([]);
+  });
+
+  it('is cleared when the ride resumes after a stop', () => {
+    const items = [
+      ...RIDE,
+      createMovedEvent(400, 1000),
+      ...createRideFixes(410, 450, 1000),
+      createFix(460, 1200),
+      createFix(1060, 1300),
+    ];
+
+    expect(runDetection(items)).toEqual([]);
+  });
+
   it('measures from the end of the ride', () => {
     const items = [
       ...RIDE,
@@ -212,7 +247,7 @@ describe('a late moved event', () => {
     expect(runDetection(items)).toEqual(['moved at 110']);
   });
 
-  it('does not use up the alert of the current parked period', () => {
+  it('leaves the current parked period able to fire', () => {
     const items = [
       ...RIDE,
       createFix(900, 1000),
@@ -225,6 +260,17 @@ describe('a late moved event', () => {
 });
 
 describe('displacement without a moved event', () => {
+  it('is measured from the last ride fix when the next fix comes hours later', () => {
+    const items = [
+      ...RIDE,
+      createFix(9000, 1450),
+      createFix(9600, 1900),
+      createFix(10_200, 1900),
+    ];
+
+    expect(runDetection(items)).toEqual(['moved at 10200']);
+  });
+
   it('fires on the second consecutive stationary fix over 500 m away', () => {
     const items = [
       createFix(600, 501),
