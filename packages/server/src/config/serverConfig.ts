@@ -2,11 +2,12 @@
 
 import * as v from 'valibot';
 import {
+  BaseUrlSchema,
   CidrListSchema,
   createIntegerSchema,
   createUrlSchema,
   DecimalSchema,
-  HttpUrlSchema,
+  EndpointUrlSchema,
   KeySchema,
   PortSchema,
   TileUrlSchema,
@@ -20,10 +21,7 @@ const ServerConfigSchema = v.object({
   DATABASE_URL: createUrlSchema('postgres', 'postgresql'),
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(PortSchema, '3000'),
-  PUBLIC_BASE_URL: v.pipe(
-    HttpUrlSchema,
-    v.transform(url => url.replace(/\/+$/, ''))
-  ),
+  PUBLIC_BASE_URL: BaseUrlSchema,
   TRUST_PROXY_HOPS: createIntegerSchema(0, 10),
   LOG_LEVEL: v.optional(
     v.picklist(
@@ -38,9 +36,9 @@ const ServerConfigSchema = v.object({
     v.includes('@', 'must contain an email address')
   ),
   PARTNER_API_KEY: KeySchema,
-  PARTNER_WEBHOOK_URL: v.optional(HttpUrlSchema),
+  PARTNER_WEBHOOK_URL: v.optional(EndpointUrlSchema),
   PARTNER_WEBHOOK_SECRET: v.optional(v.string()),
-  PAYMENT_GATEWAY_URL: HttpUrlSchema,
+  PAYMENT_GATEWAY_URL: BaseUrlSchema,
   PAYMENT_GATEWAY_KEY: v.string(),
   PLAN_THEFT_PRICE_CENTS: v.optional(PriceCentsSchema, '7900'),
   PLAN_COMPREHENSIVE_PRICE_CENTS: v.optional(PriceCentsSchema, '12900'),

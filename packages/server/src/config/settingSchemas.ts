@@ -36,11 +36,29 @@ export function createIntegerSchema(
 }
 
 export const HttpUrlSchema = createUrlSchema('https', 'http');
+
+/** `fetch` rejects a URL that contains credentials, and repeats them in its error. */
+export const EndpointUrlSchema = v.pipe(
+  HttpUrlSchema,
+  v.regex(/^\w+:\/\/[^/@]+(\/|$)/, 'must not contain a user name or password')
+);
+
+/** A URL to which paths are appended. */
+export const BaseUrlSchema = v.pipe(
+  EndpointUrlSchema,
+  v.regex(/^[^?#]+$/, 'must not contain a query or a fragment'),
+  v.transform(url => url.replace(/\/+$/, ''))
+);
+
 export const PortSchema = createIntegerSchema(0, 65_535);
 
 export const KeySchema = v.pipe(
   v.string(),
-  v.minLength(MIN_KEY_LENGTH, `must have at least ${MIN_KEY_LENGTH} characters`)
+  v.minLength(
+    MIN_KEY_LENGTH,
+    `must have at least ${MIN_KEY_LENGTH} characters`
+  ),
+  v.regex(/^[!-~]+$/, 'must be printable ASCII without spaces')
 );
 
 export const DecimalSchema = v.pipe(

@@ -28,6 +28,9 @@ describe('parseServerConfig', () => {
   it.each([
     ['PORT', '70000'],
     ['PUBLIC_BASE_URL', 'spokewatch.test'],
+    ['PUBLIC_BASE_URL', 'https://spokewatch.test/?region=eu'],
+    ['PARTNER_WEBHOOK_URL', 'https://user:password@partner.test/events'],
+    ['PARTNER_API_KEY', 'a key with spaces 0123456789abcdef'],
     ['CO2_KG_PER_KM', '0,12'],
     ['MAP_TILE_URL', 'https://tiles.spokewatch.test/tile.png'],
     ['TELTONIKA_ALLOWED_CIDRS', '127.0.0.0/33'],
