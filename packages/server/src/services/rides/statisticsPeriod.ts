@@ -51,11 +51,10 @@ function getCanonicalTimeZone(timeZone: string): string {
   try {
     return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions()
       .timeZone;
-  } catch (error) {
+  } catch {
     throw new ApiError(
       'invalid_input',
-      `timeZone must be an IANA time zone name, received ${timeZone}`,
-      { cause: error }
+      `timeZone must be an IANA time zone name, received ${timeZone}`
     );
   }
 }
@@ -63,7 +62,15 @@ function getCanonicalTimeZone(timeZone: string): string {
 /** A day starts at 01:00 where summer time skips midnight, so each start is computed again. */
 function getNextStart(start: Date, unit: CalendarUnit): Date {
   const { getStart, addUnits } = OPERATIONS_BY_UNIT[unit];
-  return getStart(addUnits(start, 1));
+  const nextStart = getStart(addUnits(start, 1));
+  // @date-fns/tz does not advance across some historical offsets, such as Africa/Monrovia's before 1972.
+  if (nextStart <= start) {
+    throw new ApiError(
+      'invalid_input',
+      `timeZone has an unsupported offset in the ${unit} that starts at ${formatUtcTimestamp(start)}`
+    );
+  }
+  return nextStart;
 }
 
 /** TZDate's own toISOString prints the zone's offset. */

@@ -45,4 +45,16 @@ describe('calculatePeriodBoundaries', () => {
 
     expect(from).toBe('2027-01-08T11:00:00.000Z');
   });
+
+  it('rejects a period whose boundaries do not advance', () => {
+    const query = {
+      period: 'day',
+      date: '1971-06-01',
+      timeZone: 'Africa/Monrovia',
+    };
+
+    expect(() => calculatePeriodBoundaries(query, new Date())).toThrow(
+      'timeZone has an unsupported offset'
+    );
+  });
 });
