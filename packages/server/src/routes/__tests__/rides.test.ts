@@ -6,12 +6,14 @@ import {
   createTestBike,
   createTestOwner,
 } from '../../../test/factories';
+import { buyPolicy, requestCase } from '../../../test/insuranceFactories';
 import {
   createTripPositions,
   fetchRides,
   recordPositions,
 } from '../../../test/rideFactories';
 import { startTestServer } from '../../../test/testServer';
+import { updateRides } from '../../jobs/updateRides';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -148,6 +150,18 @@ describe('DELETE /rides/:id', () => {
     expect(await listPositionTimestamps(bike)).toEqual(
       trip.slice(40).map(({ ts }) => ts)
     );
+  });
+
+  it('erases the positions that a theft case retained once it is closed', async () => {
+    const { owner, bike, trip, ride } = await createBikeWithRide();
+    await buyPolicy(server, owner, bike);
+    const { body: bikeCase } = await requestCase(owner, bike).expect(201);
+    await owner.api.delete(`/rides/${ride.id}`).expect(204);
+
+    await owner.api.post(`/cases/${bikeCase.id}/withdraw`).expect(200);
+    await updateRides(server);
+
+    expect(await listPositionTimestamps(bike)).toEqual([trip.at(-1).ts]);
   });
 
   it('keeps the ride deleted when the tracker resends it', async () => {

@@ -7,12 +7,14 @@ import {
 } from '@spokewatch/shared';
 import type pg from 'pg';
 import { ApiError, createNotFoundError } from '../errors';
+import { scheduleRetainedPositionErasure } from '../rides/rideDeletion';
 import { lockTrackers } from '../trackers/trackerQueries';
 import { assertResourceId } from '../validation';
 import { enqueueCaseEmail } from './caseEmails';
 import { findCaseTrackerId, lockCaseRow, saveCase } from './caseQueries';
 import { enqueueCaseWebhook } from './caseWebhooks';
 import { hasLaterTheft, markBikeRecovered } from './stolenBikeQueries';
+import { getTheftTrailStart } from './theftTrail';
 
 type CaseTransition = PartnerCaseUpdateRequest;
 
@@ -117,6 +119,14 @@ export async function transitionCase(
     (outcome === 'recovered' || outcome === 'withdrawn');
   if (isTheftOver && !(await hasLaterTheft(client, updatedCase))) {
     await markBikeRecovered(client, bikeCase.bikeId);
+  }
+  if (bikeCase.kind === 'stolen' && status === 'closed') {
+    await scheduleRetainedPositionErasure(
+      client,
+      bikeCase.bikeId,
+      getTheftTrailStart(bikeCase),
+      now
+    );
   }
   await enqueueCaseEmail(client, updatedCase, now);
   await enqueueCaseWebhook(client, 'case.updated', bikeCase.id, now);

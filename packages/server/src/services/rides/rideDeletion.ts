@@ -1,10 +1,16 @@
 import type pg from 'pg';
 import type { ServerDependencies } from '../../dependencies';
 import { findTheftTrailStart } from '../cases/theftTrail';
+import { enqueueJob } from '../db/jobQueue';
 import { runInTransaction } from '../db/transaction';
 import { createNotFoundError } from '../errors';
+import { insertPendingUpdates } from './pendingUpdateQueries';
 import type { RideInterval } from './rideActivity';
-import { deletePositions, insertDeletedRide } from './rideDeletionQueries';
+import {
+  deletePositions,
+  insertDeletedRide,
+  listDeletedRides,
+} from './rideDeletionQueries';
 import {
   deleteRides,
   lockBikeRides,
@@ -22,6 +28,26 @@ export async function eraseRidePositions(
     latestFixAt: new Date(bike.latestFixMs),
     theftTrailStart: await findTheftTrailStart(client, bike.id),
   });
+}
+
+/** Has the ride job erase the positions of deleted rides that a theft trail from `trailStart` retained. */
+export async function scheduleRetainedPositionErasure(
+  client: pg.PoolClient,
+  bikeId: string,
+  trailStart: Date,
+  now: Date
+): Promise<void> {
+  const deletedRides = await listDeletedRides(client, bikeId, {
+    startMs: trailStart.getTime(),
+    endMs: now.getTime(),
+  });
+  if (deletedRides.length > 0) {
+    await insertPendingUpdates(
+      client,
+      deletedRides.map(ride => ({ ...ride, bikeId, dueMs: now.getTime() }))
+    );
+    await enqueueJob(client, 'updateRides');
+  }
 }
 
 export function deleteRide(
