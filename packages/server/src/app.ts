@@ -24,9 +24,7 @@ import { createRideRouter } from './routes/rides';
 import { createSharedViewRouter } from './routes/sharedView';
 import { createShareRouter } from './routes/shares';
 import { createStatisticsRouter } from './routes/statistics';
-import { createTrackerReportHandler } from './routes/trackerReports';
 import { createUserRouter } from './routes/users';
-import type { ReportIngestor } from './services/tracking/reportIngestor';
 
 const MAX_BODY_SIZE = '100kb';
 const OWNER_PATH_PREFIXES = [
@@ -44,18 +42,12 @@ const OWNER_PATH_PREFIXES = [
   '/dealers',
 ];
 
-export function createExpressApp(
-  dependencies: ServerDependencies,
-  ingestor: ReportIngestor
-): Express {
+export function createExpressApp(dependencies: ServerDependencies): Express {
   const { config, logger } = dependencies;
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY_HOPS);
   app.disable('x-powered-by');
   app.disable('etag');
-
-  // Mounted first: reports are most of the traffic, and need neither browser headers nor an access log.
-  app.post('/tracker/reports', createTrackerReportHandler(ingestor));
 
   app.use(createAccessLog(logger), helmet(), disableCaching);
   app.use(OWNER_PATH_PREFIXES, requireSession(dependencies));
@@ -73,7 +65,7 @@ export function createExpressApp(
   app.use(createShareRouter(dependencies));
   app.use(createSharedViewRouter(dependencies));
   app.use(createPolicyRouter(dependencies));
-  app.use(createPaymentReturnRouter(dependencies));
+  app.use(createPaymentReturnRouter());
   app.use(createCaseRouter(dependencies));
   app.use(createPartnerRouter(dependencies));
   app.use(createDealerRouter(dependencies));

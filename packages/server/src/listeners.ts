@@ -1,12 +1,17 @@
 // Opens and closes the server's network listeners.
 
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
+import type { Request, Response } from 'express';
 import { createExpressApp } from './app';
 import type { ServerDependencies } from './dependencies';
+import { createTrackerReportRouter } from './routes/trackerReports';
 import { closeHttpServer, listenOnPort } from './services/network';
 import { startPushServer } from './services/push/pushServer';
 import { startTeltonikaListener } from './services/teltonika/teltonikaListener';
-import { createReportIngestor } from './services/tracking/reportIngestor';
+import {
+  createReportIngestor,
+  type ReportIngestor,
+} from './services/tracking/reportIngestor';
 
 // Longer than the 60 s idle timeout of common proxies, so that the proxy is the side that closes.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -17,6 +22,25 @@ export interface Listeners {
   close(): Promise<void>;
 }
 
+/**
+ * Reports are most of the traffic, and an Express app's set-up of each request
+ * costs about as much as storing one. Their router therefore runs ahead of the app.
+ */
+function createRequestListener(
+  dependencies: ServerDependencies,
+  ingestor: ReportIngestor
+): RequestListener {
+  const trackerRouter = createTrackerReportRouter(
+    ingestor,
+    dependencies.logger
+  );
+  const app = createExpressApp(dependencies);
+  return (request, response) =>
+    trackerRouter(request as Request, response as Response, () =>
+      app(request, response)
+    );
+}
+
 export async function startListeners(
   dependencies: ServerDependencies
 ): Promise<Listeners> {
@@ -24,7 +48,7 @@ export async function startListeners(
   const ingestor = createReportIngestor(dependencies);
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createExpressApp(dependencies, ingestor)
+    createRequestListener(dependencies, ingestor)
   );
   const pushServer = await startPushServer(dependencies, httpServer);
   const teltonikaListener = await startTeltonikaListener(

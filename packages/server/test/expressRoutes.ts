@@ -1,4 +1,5 @@
 import { createExpressApp } from '../src/app';
+import { createTrackerReportRouter } from '../src/routes/trackerReports';
 import { createReportIngestor } from '../src/services/tracking/reportIngestor';
 
 function listRouterRoutes(router) {
@@ -13,7 +14,12 @@ function listRouterRoutes(router) {
 
 /** Returns every route, such as `GET /bikes/:id`, sorted. */
 export function listExpressRoutes(dependencies) {
-  return listRouterRoutes(
-    createExpressApp(dependencies, createReportIngestor(dependencies)).router
-  ).sort();
+  const routers = [
+    createTrackerReportRouter(
+      createReportIngestor(dependencies),
+      dependencies.logger
+    ),
+    createExpressApp(dependencies).router,
+  ];
+  return routers.flatMap(listRouterRoutes).sort();
 }

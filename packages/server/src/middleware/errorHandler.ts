@@ -4,6 +4,7 @@ import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isDatabaseUnavailableError } from '../services/db/databaseErrors';
 import { ApiError } from '../services/errors';
+import { sendJson } from './jsonResponse';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
 
@@ -63,14 +64,14 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     if (status === 429 || status === 503) {
-      response.set(
+      response.setHeader(
         'Retry-After',
         String(retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS)
       );
     }
     if (status === 401) {
-      response.set('WWW-Authenticate', 'Bearer');
+      response.setHeader('WWW-Authenticate', 'Bearer');
     }
-    response.status(status).json({ error: { code, message } });
+    sendJson(response, status, { error: { code, message } });
   };
 }

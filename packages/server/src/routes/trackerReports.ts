@@ -1,28 +1,21 @@
+// This router runs ahead of the Express app, so `request` and `response` have only Node's methods.
+
+import type { IncomingMessage } from 'node:http';
 import { promisify } from 'node:util';
-import type { TrackerReportResponse } from '@spokewatch/shared';
-import type { Request, RequestHandler, Response } from 'express';
+import { Router } from 'express';
+import type { Logger } from 'pino';
 import { getBearerToken } from '../middleware/authentication';
-import { parseBufferedJsonBody, parseJsonBody } from '../middleware/jsonBody';
+import { createErrorHandler } from '../middleware/errorHandler';
+import { parseJsonBody } from '../middleware/jsonBody';
+import { sendJson } from '../middleware/jsonResponse';
 import type { ReportIngestor } from '../services/tracking/reportIngestor';
 
 const MAX_REPORT_BYTE_COUNT = 1024 * 1024;
 
-const parseBodyStream = promisify(parseJsonBody(MAX_REPORT_BYTE_COUNT));
-
-async function readJsonBody(
-  request: Request,
-  response: Response
-): Promise<unknown> {
-  const bufferedBody = parseBufferedJsonBody(request);
-  if (bufferedBody !== null) {
-    return bufferedBody;
-  }
-  await parseBodyStream(request, response);
-  return request.body;
-}
+const readJsonBody = promisify(parseJsonBody(MAX_REPORT_BYTE_COUNT));
 
 /** Returns the most that the body parser will buffer. */
-function getMaxBodyByteCount(request: Request): number {
+function getMaxBodyByteCount(request: IncomingMessage): number {
   const { headers } = request;
   if (headers['content-encoding']) {
     return MAX_REPORT_BYTE_COUNT;
@@ -36,29 +29,27 @@ function getMaxBodyByteCount(request: Request): number {
   );
 }
 
-/** Omits the charset and cache handling of `response.json`, which is a measurable part of a report's cost. */
-function sendJson(response: Response, body: TrackerReportResponse): void {
-  const text = JSON.stringify(body);
-  response.writeHead(200, {
-    'Content-Type': 'application/json; charset=utf-8',
-    'Content-Length': Buffer.byteLength(text),
-  });
-  response.end(text);
-}
-
-/** Reads the body last, so that a refused report is never buffered. */
-export function createTrackerReportHandler(
-  ingestor: ReportIngestor
-): RequestHandler {
+export function createTrackerReportRouter(
+  ingestor: ReportIngestor,
+  logger: Logger
+): Router {
   const { capacity } = ingestor;
-  return (request, response) =>
+  const router = Router();
+
+  // Reads the body last, so that a refused report is never buffered.
+  router.post('/tracker/reports', (request, response) =>
     capacity.reserveReport(async () => {
       const secret = getBearerToken(request);
       const trackerId = await ingestor.authenticateTracker(secret);
       const byteCount = getMaxBodyByteCount(request);
       await capacity.reserveBytes(trackerId, byteCount, async () => {
-        const body = await readJsonBody(request, response);
-        sendJson(response, await ingestor.submitReport(trackerId, body));
+        await readJsonBody(request, response);
+        const result = await ingestor.submitReport(trackerId, request.body);
+        sendJson(response, 200, result);
       });
-    });
+    })
+  );
+  router.use(createErrorHandler(logger));
+
+  return router;
 }
