@@ -32,6 +32,8 @@ export async function runServer(
   onListening?: () => void
 ): Promise<void> {
   const { config, logger, pool } = dependencies;
+  // @date-fns/tz returns wrong period boundaries near the summer-time changes of the host's own zone.
+  process.env.TZ = 'UTC';
   await assertDatabaseMigrated(pool);
   handleDatabaseRejections(dependencies);
   const jobRunner = await startJobRunner(dependencies);

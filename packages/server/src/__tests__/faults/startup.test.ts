@@ -19,6 +19,22 @@ import { FakeTeltonikaTracker } from '../../../test/FakeTeltonikaTracker';
 import { createRecord } from '../../../test/teltonikaFrames';
 
 describe('the production entry point', () => {
+  it("computes statistics periods independently of the host's time zone", async () => {
+    const deployment = await createDeployment();
+    const { owner } = await createTestBike(
+      await deployment.startServer({ TZ: 'Europe/Amsterdam' })
+    );
+
+    const { body } = await owner.api.get(
+      '/stats?period=week&date=2026-10-21&timeZone=America/Nuuk'
+    );
+
+    expect(body).toMatchObject({
+      from: '2026-10-19T01:00:00.000Z',
+      to: '2026-10-26T02:00:00.000Z',
+    });
+  });
+
   it('exits with the name of a missing setting', async () => {
     const deployment = await createDeployment();
 
