@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import type { Server as HttpServer } from 'node:http';
+import type { IncomingMessage, Server as HttpServer } from 'node:http';
 import type { AddressInfo, Server } from 'node:net';
+import type { Duplex } from 'node:stream';
 
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 50;
 
@@ -27,4 +28,28 @@ export async function closeHttpServer(server: HttpServer): Promise<void> {
   );
   await new Promise(resolve => server.close(resolve));
   clearInterval(interval);
+}
+
+/**
+ * Answers `request` over HTTP/1.1. Node passes every request with an Upgrade header,
+ * such as h2c, to the `upgrade` listener, so it is replayed without that header.
+ */
+export function ignoreUpgrade(
+  server: HttpServer,
+  request: IncomingMessage,
+  socket: Duplex,
+  head: Buffer
+): void {
+  const { upgrade, ...headers } = request.headers;
+  const lines = [
+    `${request.method} ${request.url} HTTP/${request.httpVersion}`,
+    ...Object.entries(headers).map(([name, value]) => `${name}: ${value}`),
+  ];
+  socket.unshift(
+    Buffer.concat([
+      Buffer.from(`${lines.join('\r\n')}\r\n\r\n`, 'latin1'),
+      head,
+    ])
+  );
+  server.emit('connection', socket);
 }

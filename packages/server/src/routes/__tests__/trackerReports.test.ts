@@ -160,6 +160,17 @@ describe('POST /tracker/reports', () => {
     expect(await listStoredPositions(bike)).toHaveLength(1);
   });
 
+  it('stores a report that offers an upgrade to h2c', async () => {
+    const { tracker, bike } = await createTestBike(server);
+
+    await tracker
+      .sendReport({ positions: createBacklog(1) })
+      .set({ Connection: 'Upgrade', Upgrade: 'h2c' })
+      .expect(200);
+
+    expect(await listStoredPositions(bike)).toHaveLength(1);
+  });
+
   it('returns 400 for a body that is an array', async () => {
     const { tracker } = await createTestBike(server);
 

@@ -4,6 +4,7 @@ import type { Server as HttpServer } from 'node:http';
 import { PUSH_PATH, SECOND_MS } from '@spokewatch/shared';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { ServerDependencies } from '../../dependencies';
+import { ignoreUpgrade } from '../network';
 import { startChannelListener } from './channelListener';
 import { createConnectionRegistry } from './connectionRegistry';
 import { ALERT_RAISED_CHANNEL, SESSION_DELETED_CHANNEL } from './pushQueries';
@@ -74,11 +75,15 @@ export async function startPushServer(
     handleSocket(dependencies, registry, socket)
   );
   server.on('connection', startHeartbeat);
-  httpServer.on('upgrade', (request, tcpSocket, head) =>
-    server.handleUpgrade(request, tcpSocket, head, socket =>
-      server.emit('connection', socket, request)
-    )
-  );
+  httpServer.on('upgrade', (request, tcpSocket, head) => {
+    if (request.headers.upgrade?.toLowerCase() === 'websocket') {
+      server.handleUpgrade(request, tcpSocket, head, socket =>
+        server.emit('connection', socket, request)
+      );
+    } else {
+      ignoreUpgrade(httpServer, request, tcpSocket, head);
+    }
+  });
 
   return {
     async close() {
