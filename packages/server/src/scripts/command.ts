@@ -1,4 +1,4 @@
-// Plumbing for command-line entry points.
+// Argument parsing, database access and error reporting for command-line entry points.
 
 import path from 'node:path';
 import type pg from 'pg';

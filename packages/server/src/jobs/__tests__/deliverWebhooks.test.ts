@@ -54,7 +54,7 @@ function deleteAccount(owner) {
 }
 
 describe('the webhook', () => {
-  it('announces a new case', async () => {
+  it('sends a webhook for a new case', async () => {
     const { bikeCase } = await createTestCase(server);
 
     await deliverWebhooks(server);
@@ -79,7 +79,7 @@ describe('the webhook', () => {
     );
   });
 
-  it('announces a status change, an edit and a withdrawal, in order', async () => {
+  it('sends a webhook for a status change, an edit and a withdrawal, in order', async () => {
     const { owner, bikeCase } = await createTestCase(server);
     await requestStatusChange(server, bikeCase, 'accepted');
     await owner.api.patch(`/cases/${bikeCase.id}`).send({ policeRef: 'PL-1' });
@@ -108,7 +108,7 @@ describe('the webhook', () => {
     expect(listWebhookTypes()).toEqual(['case.created']);
   });
 
-  it('announces the cases of a deleted account', async () => {
+  it('sends a webhook for the cases of a deleted account', async () => {
     const { owner } = await createTestCase(server);
     await deleteAccount(owner);
 

@@ -143,7 +143,13 @@ describe('GET /partner/cases/:id', () => {
 });
 
 describe('PATCH /partner/cases/:id', () => {
-  it("appends to the owner's status history, and can skip a status", async () => {
+  it('allows skipping a status', async () => {
+    const { bikeCase } = await createTestCase(server);
+
+    await requestStatusChange(server, bikeCase, 'resolved').expect(200);
+  });
+
+  it("appends to the owner's status history", async () => {
     const { owner, bikeCase } = await createTestCase(server);
     clock.advanceTime(MINUTE_MS);
 

@@ -249,13 +249,16 @@ describe('a renewal', () => {
     });
   });
 
-  it('leaves the current policy in force, and no longer renewable', async () => {
+  it('leaves the current policy in force', async () => {
     const { owner, policy } = await createRenewedBike('theft', 'theft');
 
-    expect(await fetchPolicy(owner, policy)).toMatchObject({
-      inForce: true,
-      renewable: false,
-    });
+    expect((await fetchPolicy(owner, policy)).inForce).toBe(true);
+  });
+
+  it('makes the current policy no longer renewable', async () => {
+    const { owner, policy } = await createRenewedBike('theft', 'theft');
+
+    expect((await fetchPolicy(owner, policy)).renewable).toBe(false);
   });
 
   it('cannot be bought twice', async () => {

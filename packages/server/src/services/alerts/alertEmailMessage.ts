@@ -22,7 +22,7 @@ export function createAlertEmailMessage(
   recipient: string,
   alerts: Alert[]
 ): MailMessage | null {
-  // A possible theft must not be hidden behind the subject of a routine alert.
+  // A possible theft takes precedence over other alerts in the subject.
   const subjectAlert =
     alerts.find(({ event }) => event.type === 'moved') ?? alerts[0];
   if (!subjectAlert) {
