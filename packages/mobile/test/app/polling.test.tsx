@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { findBikeMarker, pressButton } from '../support/actions';
 import { captureIntervals } from '../support/intervals';
-import { launchApp } from '../support/phone';
+import { launchApp, waitUntilQueriesSettled } from '../support/phone';
 import { createPosition, createTestBike } from '../support/server';
 
 const POLL_INTERVAL_MS = 15_000;
@@ -14,6 +14,7 @@ async function openMap() {
 
   /** Lets POLL_INTERVAL_MS pass, and returns the number of position requests that this caused. */
   async function countPollRequests() {
+    await waitUntilQueriesSettled();
     const initialCount = phone.network.countRequests('/positions/latest');
     await runIntervals();
     await phone.network.waitForRoundTrip();

@@ -1,6 +1,7 @@
 // Jest's fake timers would also stop the timers of the real HTTP client, so only intervals of one length are replaced.
 
 import { act } from '@testing-library/react-native';
+import { waitUntilQueriesSettled } from './phone';
 
 const { setInterval: setRealInterval, clearInterval: clearRealInterval } =
   globalThis;
@@ -24,10 +25,13 @@ export function captureIntervals(intervalMs) {
   globalThis.clearInterval = interval =>
     intervals.delete(interval) || clearRealInterval(interval);
 
-  return () =>
-    act(async () =>
+  return async function runIntervals() {
+    // A poll would otherwise share the response of an earlier request that is still in flight.
+    await waitUntilQueriesSettled();
+    await act(async () =>
       [...intervals].forEach(
         interval => intervals.has(interval) && interval.callback()
       )
     );
+  };
 }

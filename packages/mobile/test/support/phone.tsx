@@ -11,6 +11,15 @@ import { startNetwork } from './network';
 const cleanups = [];
 afterEach(() => cleanups.splice(0).forEach(runCleanup => runCleanup()));
 
+let currentQueryClient;
+
+/** Resolves when the most recently started app has no query in flight. */
+export async function waitUntilQueriesSettled() {
+  // Runs pending effects, which can start queries.
+  await act(async () => {});
+  await waitFor(() => expect(currentQueryClient.isFetching()).toBe(0));
+}
+
 /** Makes the mocked `addEventListener` of a React Native module subscribe to the returned emitter. */
 function connectEventEmitter(nativeModule) {
   const emitter = new EventEmitter().setMaxListeners(0);
@@ -51,6 +60,7 @@ export async function createPhone(owner?) {
       AppState.currentState = 'active';
       Linking.getInitialURL.mockResolvedValue(initialUrl);
       appProcess = startAppProcess(dependencies);
+      currentQueryClient = appProcess.services.queryCache.queryClient;
       renderApp();
     },
     /** Ends the process. Only the phone's storage survives. */
