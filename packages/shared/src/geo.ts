@@ -9,6 +9,11 @@ const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** A GPS receiver without a fix, or a geocoder without a match, reports 0,0. */
+export function isZeroCoordinates({ lat, lon }: Coordinates): boolean {
+  return lat === 0 && lon === 0;
+}
+
 /** Returns the haversine distance between `from` and `to` in metres. */
 export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   const latitudeDelta = (to.lat - from.lat) * RADIANS_PER_DEGREE;

@@ -87,6 +87,7 @@ describe('POST /tracker/reports', () => {
     ['with batteryPct out of range', { batteryPct: 101 }],
     ['with a string for lon', { lon: '5.12' }],
     ['with a malformed ts', { ts: 'yesterday' }],
+    ['dated 30 February', { ts: '2026-02-30T12:00:00Z' }],
     ['over 5 minutes ahead', { ts: clock.getTimestamp(5 * MINUTE_MS + 1) }],
     ['over 400 days old', { ts: clock.getTimestamp(-400 * DAY_MS - 1) }],
   ])(
@@ -103,6 +104,31 @@ describe('POST /tracker/reports', () => {
       expect(body).toMatchObject({ acceptedCount: 1, skippedCount: 1 });
     }
   );
+
+  it('skips an event dated 30 February', async () => {
+    const { tracker } = await createTestBike(server);
+
+    const { body } = await tracker.sendReport({
+      events: [{ ts: '2026-02-30T12:00:00Z', type: 'fall' }],
+    });
+
+    expect(body).toMatchObject({ acceptedCount: 0, skippedCount: 1 });
+  });
+
+  it.each([
+    '2027-01-08T12:30:01.005+01:00',
+    '2027-01-08T12:30:01.005+0100',
+    '2027-01-08T12:30:01.005+01',
+    '2027-01-08T11:30:01.005000Z',
+  ])('reads the ts %s', async ts => {
+    const { owner, tracker, bike } = await createTestBike(server);
+
+    await tracker.sendPositions(createPosition(ts));
+
+    expect((await fetchLatestPosition(owner, bike)).position?.ts).toBe(
+      '2027-01-08T11:30:01.005Z'
+    );
+  });
 
   it('skips items that are not objects', async () => {
     const { tracker } = await createTestBike(server);

@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Dealer } from '@spokewatch/shared';
+import { type Dealer, isZeroCoordinates } from '@spokewatch/shared';
 import type pg from 'pg';
 import { createCellError, parseCsvRecords } from '../csv/csvRecords';
 import { removeDuplicateRecords } from '../csv/duplicateRecords';
@@ -18,8 +18,8 @@ import { type DealerRow, DealerRowSchema } from './dealerRowSchema';
 
 function parseDealerRows(csvText: string): DealerRow[] {
   const records = parseCsvRecords(csvText, DealerRowSchema);
-  const placeholderRecord = records.find(
-    ({ values }) => values.lat === 0 && values.lon === 0
+  const placeholderRecord = records.find(({ values }) =>
+    isZeroCoordinates(values)
   );
   if (placeholderRecord) {
     throw createCellError(

@@ -4,11 +4,13 @@
 import {
   type Coordinates,
   DAY_MS,
+  isZeroCoordinates,
   MAX_REPORT_ITEM_COUNT,
   MINUTE_MS,
   ReportedEventSchema,
   ReportedPositionSchema,
 } from '@spokewatch/shared';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { ApiError } from '../errors';
 import { parseInput } from '../validation';
@@ -49,23 +51,20 @@ const ReportEnvelopeSchema = v.object({
   events: ItemListSchema,
 });
 
-/** A GPS receiver without a fix reports 0,0. */
-function isZeroCoordinates(lat: number, lon: number): boolean {
-  return lat === 0 && lon === 0;
+/** Returns NaN for a day that its month does not have. Date.parse would move that day into the next month. */
+function parseTimestampMs(timestamp: string): number {
+  return parseISO(timestamp).getTime();
 }
 
 function parseFix(item: unknown): Fix | null {
   const result = v.safeParse(ReportedPositionSchema, item);
-  if (
-    !result.success ||
-    isZeroCoordinates(result.output.lat, result.output.lon)
-  ) {
+  if (!result.success || isZeroCoordinates(result.output)) {
     return null;
   }
   const { ts, lat, lon, speedKmh, moving, batteryPct, accuracyM } =
     result.output;
   return {
-    timestampMs: Date.parse(ts),
+    timestampMs: parseTimestampMs(ts),
     lat,
     lon,
     speedKmh,
@@ -82,9 +81,9 @@ function parseSensorEvent(item: unknown): SensorEvent | null {
   }
   const { ts, type, lat, lon } = result.output;
   const hasLocation =
-    lat !== null && lon !== null && !isZeroCoordinates(lat, lon);
+    lat !== null && lon !== null && !isZeroCoordinates({ lat, lon });
   return {
-    timestampMs: Date.parse(ts),
+    timestampMs: parseTimestampMs(ts),
     type,
     location: hasLocation ? { lat, lon } : null,
   };
