@@ -38,6 +38,16 @@ function serveAssets(directory: string): RequestHandler {
   });
 }
 
+/** Express answers 400 to a malformed percent escape. Once escaped, such a token is unknown like any other. */
+const escapeMalformedPath: RequestHandler = (request, _response, next) => {
+  try {
+    decodeURIComponent(request.path);
+  } catch {
+    request.url = request.url.replaceAll('%', '%25');
+  }
+  next();
+};
+
 export function createSharedViewRouter(
   dependencies: ServerDependencies
 ): Router {
@@ -45,6 +55,7 @@ export function createSharedViewRouter(
   const pageHtml = renderPage(config);
   const router = Router();
 
+  router.use('/s', escapeMalformedPath);
   router.use('/s', createSharedViewPolicy(config.MAP_TILE_URL));
   router.use('/s', (_request, response, next) => {
     response.set('X-Robots-Tag', 'noindex, nofollow');

@@ -58,7 +58,7 @@ describe('GET /s/:token/position', () => {
     await requestPosition(share).expect(410, ENDED_BODY);
   });
 
-  it.each(['unknown', '%00', 'assets'])(
+  it.each(['unknown', '%00', 'truncated%2', 'assets'])(
     'returns ended for the unknown token %s',
     async token => {
       await requestPosition({ token }).expect(410, ENDED_BODY);
@@ -67,13 +67,16 @@ describe('GET /s/:token/position', () => {
 });
 
 describe('GET /s/:token', () => {
-  it('returns the same page for an active and an unknown token', async () => {
-    const { share } = await createTestShare(server);
+  it.each(['unknown', 'truncated%2'])(
+    'returns the same page for an active token and for %s',
+    async unknownToken => {
+      const { share } = await createTestShare(server);
 
-    const { text } = await server.api.get(`/s/${share.token}`).expect(200);
+      const { text } = await server.api.get(`/s/${share.token}`).expect(200);
 
-    await server.api.get('/s/unknown').expect(200, text);
-  });
+      await server.api.get(`/s/${unknownToken}`).expect(200, text);
+    }
+  );
 
   it('redirects a URL with a trailing slash', async () => {
     await server.api
