@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@spokewatch/shared';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import {
   countResponses,
   createTestBike,
@@ -8,6 +8,7 @@ import {
   sendConcurrently,
 } from '../../../test/factories';
 import {
+  completeCheckout,
   createInsuredBike,
   createTestCase,
   requestCase,
@@ -144,6 +145,23 @@ describe('the cover check', () => {
     await startCheckout(owner, bike);
 
     await requestCase(owner, bike).expect(403);
+  });
+
+  it('accepts a policy whose payment has just succeeded at the card processor', async () => {
+    const { owner, bike } = await createTestBike(server);
+    completeCheckout(server, await startCheckout(owner, bike));
+
+    await requestCase(owner, bike).expect(201);
+  });
+
+  it('does not call the card processor when a paid policy covers the case', async () => {
+    const { owner, bike } = await createInsuredBike(server, 'theft');
+    await startCheckout(owner, bike, 'comprehensive');
+    const getPayment = vi.spyOn(server.paymentGateway, 'getPayment');
+
+    await requestCase(owner, bike).expect(201);
+
+    expect(getPayment).not.toHaveBeenCalled();
   });
 
   it('returns 403 with a lapsed policy', async () => {

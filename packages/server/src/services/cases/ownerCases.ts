@@ -7,10 +7,11 @@ import type {
 } from '@spokewatch/shared';
 import type pg from 'pg';
 import type { ServerDependencies } from '../../dependencies';
-import { getOwnedBike, lockPairedBike } from '../bikes/bikes';
+import { getOwnedBike, getPairedBike, lockPairedBike } from '../bikes/bikes';
 import type { Queryable } from '../db/pool';
 import { runInTransaction } from '../db/transaction';
 import { ApiError, createNotFoundError } from '../errors';
+import { refreshBikePayment } from '../payments/settlement';
 import { findCoveringPolicy } from '../policies/policies';
 import { lockUser } from '../users/userQueries';
 import { assertResourceId } from '../validation';
@@ -31,11 +32,27 @@ interface CaseSubmission {
   isCreated: boolean;
 }
 
-export function submitCase(
-  { pool, clock }: ServerDependencies,
+/** An owner who has just paid is covered, although the server may not have seen that payment yet. */
+async function refreshPaymentIfUncovered(
+  dependencies: ServerDependencies,
+  userId: string,
+  { bikeId, kind }: CreateCaseRequest
+): Promise<void> {
+  const { pool, clock } = dependencies;
+  const bike = await getPairedBike(pool, userId, bikeId);
+  if (!(await findCoveringPolicy(pool, bike, kind, clock.getCurrentTime()))) {
+    await refreshBikePayment(dependencies, bike);
+  }
+}
+
+export async function submitCase(
+  dependencies: ServerDependencies,
   userId: string,
   request: CreateCaseRequest
 ): Promise<CaseSubmission> {
+  const { pool, clock } = dependencies;
+  await refreshPaymentIfUncovered(dependencies, userId, request);
+
   return runInTransaction(pool, async client => {
     await lockUser(client, userId);
     const bike = await lockPairedBike(client, userId, request.bikeId);

@@ -1,10 +1,14 @@
 // Copies a payment's state from the card processor, and activates the policy of a payment that succeeded.
 
+import type { Bike } from '@spokewatch/shared';
 import type { ServerDependencies } from '../../dependencies';
 import { runInTransaction } from '../db/transaction';
 import { ApiError } from '../errors';
 import { activatePolicy, getPolicyRecord } from '../policies/policies';
-import type { PolicyRecord } from '../policies/policyQueries';
+import {
+  listPolicyRecords,
+  type PolicyRecord,
+} from '../policies/policyQueries';
 import { lockUser } from '../users/userQueries';
 import {
   type GatewayPaymentRequest,
@@ -101,5 +105,19 @@ export async function refreshPolicyPayment(
       throw error;
     }
     dependencies.logger.warn({ err: error.cause }, error.message);
+  }
+}
+
+/** Like refreshPolicyPayment, for the pending policy of `bike`, if any. */
+export async function refreshBikePayment(
+  dependencies: ServerDependencies,
+  bike: Bike
+): Promise<void> {
+  const policies = await listPolicyRecords(dependencies.pool, bike.ownerId);
+  const pendingPolicy = policies.find(
+    policy => policy.bikeId === bike.id && policy.paidAt === null
+  );
+  if (pendingPolicy) {
+    await refreshPolicyPayment(dependencies, pendingPolicy);
   }
 }

@@ -4,7 +4,6 @@ import type { PaymentResponse, Policy, QuoteRequest } from '@spokewatch/shared';
 import type pg from 'pg';
 import type { ServerDependencies } from '../../dependencies';
 import { getPairedBike } from '../bikes/bikes';
-import type { Queryable } from '../db/pool';
 import { runInTransaction } from '../db/transaction';
 import { ApiError } from '../errors';
 import {
@@ -13,6 +12,7 @@ import {
   type PendingPayment,
 } from '../payments/paymentQueries';
 import {
+  refreshBikePayment,
   refreshPolicyPayment,
   synchronizePayment,
 } from '../payments/settlement';
@@ -25,23 +25,8 @@ import {
   listBikePolicies,
 } from './policies';
 import { formatUtcDate } from './policyDates';
-import {
-  listPolicyRecords,
-  type PolicyRecord,
-  replacePendingPolicy,
-} from './policyQueries';
+import { type PolicyRecord, replacePendingPolicy } from './policyQueries';
 import { calculateQuote } from './quote';
-
-async function findPendingPolicy(
-  database: Queryable,
-  userId: string,
-  bikeId: string
-): Promise<PolicyRecord | undefined> {
-  const policies = await listPolicyRecords(database, userId);
-  return policies.find(
-    policy => policy.bikeId === bikeId && policy.paidAt === null
-  );
-}
 
 export async function quotePolicy(
   dependencies: ServerDependencies,
@@ -49,11 +34,10 @@ export async function quotePolicy(
   { bikeId, level }: QuoteRequest
 ): Promise<Policy> {
   const { pool, clock, config } = dependencies;
-  const requestedBike = await getPairedBike(pool, userId, bikeId);
-  const previousQuote = await findPendingPolicy(pool, userId, requestedBike.id);
-  if (previousQuote) {
-    await refreshPolicyPayment(dependencies, previousQuote);
-  }
+  await refreshBikePayment(
+    dependencies,
+    await getPairedBike(pool, userId, bikeId)
+  );
 
   return runInTransaction(pool, async client => {
     await lockUser(client, userId);
