@@ -32,14 +32,14 @@ export function createAlertRouter(dependencies: ServerDependencies): Router {
     const { userId } = getSession(response);
     const { ids } = parseInput(MarkAlertsReadRequestSchema, request.body);
     await markAlertsRead(dependencies, userId, ids);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.post('/alerts/read-all', async (request, response) => {
     const { userId } = getSession(response);
     const body = parseInput(MarkAllAlertsReadRequestSchema, request.body);
     await markAllAlertsRead(dependencies, userId, body.newestAlertId);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router

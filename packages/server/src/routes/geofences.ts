@@ -41,7 +41,7 @@ export function createGeofenceRouter(dependencies: ServerDependencies): Router {
   router.delete('/geofences/:id', async (request, response) => {
     const { userId } = getSession(response);
     await removeGeofence(dependencies, userId, request.params.id);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -23,7 +23,7 @@ export function createRideRouter(dependencies: ServerDependencies): Router {
   router.delete('/rides/:id', async (request, response) => {
     const { userId } = getSession(response);
     await deleteRide(dependencies, userId, request.params.id);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -30,7 +30,7 @@ export function createShareRouter(dependencies: ServerDependencies): Router {
   router.delete('/shares/:id', async (request, response) => {
     const { userId } = getSession(response);
     await revokeShare(dependencies, userId, request.params.id);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;
