@@ -165,13 +165,18 @@ describe('the geofence editor', () => {
     }
   );
 
-  it('requires a name', async () => {
+  it.each([
+    ['is blank', '  '],
+    ['has 41 characters', 'x'.repeat(41)],
+  ])('refuses a name that %s', async (_description, name) => {
     await openNewGeofence();
-    await enterText('Name', '  ');
+    await enterText('Name', name);
 
     await pressButton('Save');
 
-    expect(await screen.findByText('Give this area a name.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Give this area a name of up to 40 characters.')
+    ).toBeOnTheScreen();
   });
 
   it('requires a centre when the bike has no position', async () => {

@@ -29,7 +29,7 @@ export const PairingCodeSchema = v.pipe(
 export const NicknameSchema = v.pipe(
   TextSchema,
   v.nonEmpty(),
-  v.maxLength(MAX_NICKNAME_LENGTH)
+  v.maxCodePoints(MAX_NICKNAME_LENGTH)
 );
 
 export const BikeSchema = v.object({

@@ -48,12 +48,12 @@ export type CaseOutcome = v.InferOutput<typeof CaseOutcomeSchema>;
 
 export const CaseNotesSchema = v.pipe(
   TextSchema,
-  v.maxLength(MAX_CASE_NOTES_LENGTH)
+  v.maxCodePoints(MAX_CASE_NOTES_LENGTH)
 );
 /** The empty string means none. */
 export const PoliceRefSchema = v.pipe(
   TextSchema,
-  v.maxLength(MAX_POLICE_REF_LENGTH)
+  v.maxCodePoints(MAX_POLICE_REF_LENGTH)
 );
 /** The empty string means none. */
 export const CallbackPhoneSchema = v.pipe(

@@ -19,5 +19,5 @@ export type Dealer = v.InferOutput<typeof DealerSchema>;
 export const DealerListSchema = createListSchema(DealerSchema);
 
 export const DealerQuerySchema = v.object({
-  town: v.optional(v.pipe(TextSchema, v.maxLength(MAX_TOWN_LENGTH))),
+  town: v.optional(v.pipe(TextSchema, v.maxCodePoints(MAX_TOWN_LENGTH))),
 });

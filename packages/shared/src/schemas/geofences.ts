@@ -13,7 +13,11 @@ export const MIN_GEOFENCE_RADIUS_M = 50;
 export const MAX_GEOFENCE_RADIUS_M = 5000;
 
 export const GeofenceRequestSchema = v.object({
-  name: v.pipe(TextSchema, v.nonEmpty(), v.maxLength(MAX_GEOFENCE_NAME_LENGTH)),
+  name: v.pipe(
+    TextSchema,
+    v.nonEmpty(),
+    v.maxCodePoints(MAX_GEOFENCE_NAME_LENGTH)
+  ),
   lat: LatitudeSchema,
   lon: LongitudeSchema,
   radiusM: v.pipe(

@@ -77,8 +77,7 @@ export function PairBikeForm({
         name="nickname"
         label="Nickname"
         hint="Alerts use this name, as in “Blue bike left Home”."
-        invalidMessage="Give your bike a name."
-        maxLength={MAX_NICKNAME_LENGTH}
+        invalidMessage={`Give your bike a name of up to ${MAX_NICKNAME_LENGTH} characters.`}
         returnKeyType="done"
       />
       <ErrorNotice error={pairBike.error} />

@@ -19,7 +19,6 @@ export function NotesField({ form, hint }: NotesFieldProps): ReactElement {
       label="Notes (optional)"
       hint={hint}
       invalidMessage={`Use plain text of up to ${MAX_CASE_NOTES_LENGTH} characters.`}
-      maxLength={MAX_CASE_NOTES_LENGTH}
       multiline
     />
   );

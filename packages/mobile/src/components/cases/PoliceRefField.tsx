@@ -21,8 +21,7 @@ export function PoliceRefField({
       name="policeRef"
       label="Police report number (optional)"
       hint={hint}
-      invalidMessage="Type the number as it appears on the police report."
-      maxLength={MAX_POLICE_REF_LENGTH}
+      invalidMessage={`Type the number from the police report, in up to ${MAX_POLICE_REF_LENGTH} characters.`}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

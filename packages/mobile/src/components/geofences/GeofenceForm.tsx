@@ -53,8 +53,7 @@ export function GeofenceForm({
         name="name"
         label="Name"
         placeholder="Home, Work, School…"
-        invalidMessage="Give this area a name."
-        maxLength={MAX_GEOFENCE_NAME_LENGTH}
+        invalidMessage={`Give this area a name of up to ${MAX_GEOFENCE_NAME_LENGTH} characters.`}
         returnKeyType="done"
       />
       <RowGroup>

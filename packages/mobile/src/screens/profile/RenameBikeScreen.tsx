@@ -33,8 +33,7 @@ export function RenameBikeScreen(): ReactElement {
         control={control}
         name="nickname"
         label="Nickname"
-        invalidMessage="Give your bike a name."
-        maxLength={MAX_NICKNAME_LENGTH}
+        invalidMessage={`Give your bike a name of up to ${MAX_NICKNAME_LENGTH} characters.`}
         returnKeyType="done"
         autoFocus
       />

@@ -122,6 +122,15 @@ describe('POST /bikes/pair', () => {
     }
   );
 
+  it('accepts a nickname of 40 emoji', async () => {
+    const { owner, tracker } = await createOwnerAndTracker();
+    const nickname = '🚲'.repeat(40);
+
+    const { body } = await requestPairing(owner, tracker, nickname);
+
+    expect(body.nickname).toBe(nickname);
+  });
+
   it('starts the bike with the latest fix of the unpaired tracker', async () => {
     const { owner, tracker } = await createOwnerAndTracker();
     const newestPosition = createPosition(clock.getTimestamp(-DAY_MS), {

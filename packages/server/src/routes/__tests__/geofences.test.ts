@@ -53,6 +53,14 @@ describe('POST /bikes/:id/geofences', () => {
     expect((await createTestGeofence(owner, bike)).lastInside).toBeNull();
   });
 
+  it('accepts a name of 40 emoji', async () => {
+    const name = '🏠'.repeat(40);
+
+    const { geofence } = await createBikeAtHome({ name });
+
+    expect(geofence.name).toBe(name);
+  });
+
   it.each([
     ['radiusM', 49],
     ['radiusM', 5001],

@@ -23,17 +23,16 @@ describe('GET /openapi.json', () => {
     expect(describedRoutes.sort()).toEqual(listExpressRoutes(server));
   });
 
-  it('carries the limits of the shared schemas', () => {
+  it.each([
+    ['radiusM', { type: 'integer', minimum: 50, maximum: 5000 }],
+    ['name', { type: 'string', minLength: 1, maxLength: 40 }],
+  ])("carries the limits of a geofence's %s", (fieldName, expectedSchema) => {
     const { schema } =
       document.paths['/geofences/{id}'].put.requestBody.content[
         'application/json'
       ];
 
-    expect(schema.properties.radiusM).toEqual({
-      type: 'integer',
-      minimum: 50,
-      maximum: 5000,
-    });
+    expect(schema.properties[fieldName]).toMatchObject(expectedSchema);
   });
 
   it.each(operations)(

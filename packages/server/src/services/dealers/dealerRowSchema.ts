@@ -13,7 +13,7 @@ function createTextCellSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     TextSchema,
     v.transform(text => text.replace(/\s+/g, ' ')),
-    v.maxLength(
+    v.maxCodePoints(
       maxLength,
       issue =>
         `must have at most ${maxLength} characters, received ${issue.received}`

@@ -2,7 +2,11 @@
 
 import { STATUS_CODES } from 'node:http';
 import { ErrorResponseSchema } from '@spokewatch/shared';
-import { type JsonSchema, toJsonSchema } from '@valibot/to-json-schema';
+import {
+  type JsonSchema,
+  type OverrideActionContext,
+  toJsonSchema,
+} from '@valibot/to-json-schema';
 import * as v from 'valibot';
 import { EXTERNAL_OPERATION_GROUPS } from './externalOperations';
 import type {
@@ -34,11 +38,23 @@ const SECURITY_SCHEMES: Record<SecuritySchemeName, object> = {
   },
 };
 
+/** The converter does not know this action. JSON Schema's maxLength counts code points too. */
+function convertMaxCodePoints({
+  valibotAction,
+  jsonSchema,
+}: OverrideActionContext): JsonSchema | undefined {
+  return valibotAction.type === 'max_code_points' &&
+    'requirement' in valibotAction
+    ? { ...jsonSchema, maxLength: Number(valibotAction.requirement) }
+    : undefined;
+}
+
 function convertSchema(schema: v.GenericSchema): JsonSchema {
   // JSON Schema cannot express transforms and custom checks, so these are left out.
   const { $schema, ...jsonSchema } = toJsonSchema(schema, {
     target: 'draft-2020-12',
     errorMode: 'ignore',
+    overrideAction: convertMaxCodePoints,
   });
   return jsonSchema;
 }
