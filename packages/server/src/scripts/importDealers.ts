@@ -1,16 +1,8 @@
-import { readCsvFile } from '../services/csv/csvFile';
-import { formatImportSummary } from '../services/csv/importSummary';
 import { importDealers } from '../services/dealers/dealerImport';
-import {
-  getSingleArgument,
-  resolveArgumentPath,
-  runDatabaseCommand,
-} from './command';
+import { runImportCommand } from './importCommand';
 
-await runDatabaseCommand(async pool => {
-  const filePath = resolveArgumentPath(
-    getSingleArgument('npm run dealers:import -- FILE')
-  );
-  const summary = await importDealers(pool, await readCsvFile(filePath));
-  console.log(`Dealers: ${formatImportSummary(summary)}`);
+await runImportCommand({
+  usage: 'npm run dealers:import -- FILE',
+  summaryLabel: 'Dealers',
+  importCsv: importDealers,
 });
