@@ -1,19 +1,14 @@
 // Home for an owner with no bike.
 
-import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Route from 'lucide-react-native/icons/route';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components/base/ListRow';
 import { PageHeading } from '../../components/base/PageHeading';
 import { RowGroup } from '../../components/base/RowGroup';
 import { ScrollScreen } from '../../components/base/ScrollScreen';
 import { Section } from '../../components/base/Section';
+import { NavigationRow } from '../../components/bikes/NavigationRow';
 import { PairBikeForm } from '../../components/bikes/PairBikeForm';
 
 export function PairFirstBikeScreen(): ReactElement {
-  const navigation = useNavigation();
   return (
     <ScrollScreen>
       <PageHeading
@@ -23,21 +18,9 @@ export function PairFirstBikeScreen(): ReactElement {
       <PairBikeForm />
       <Section title="Your account">
         <RowGroup>
-          <ListRow
-            icon={Route}
-            title="Rides"
-            onPress={() => navigation.navigate('Rides')}
-          />
-          <ListRow
-            icon={ChartColumn}
-            title="Statistics"
-            onPress={() => navigation.navigate('Statistics')}
-          />
-          <ListRow
-            icon={UserRound}
-            title="Profile"
-            onPress={() => navigation.navigate('Profile')}
-          />
+          <NavigationRow routeName="Rides" />
+          <NavigationRow routeName="Statistics" />
+          <NavigationRow routeName="Profile" />
         </RowGroup>
       </Section>
     </ScrollScreen>
