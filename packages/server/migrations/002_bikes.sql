@@ -37,7 +37,9 @@ CREATE TABLE bike_states (
 ) WITH (fillfactor = 50);
 
 CREATE TABLE positions (
-  bike_id uuid NOT NULL REFERENCES bikes ON DELETE CASCADE,
+  -- The two triggers below stand for REFERENCES bikes ON DELETE CASCADE. PostgreSQL checks
+  -- a foreign key for each row, which would double the time to insert a backlog.
+  bike_id uuid NOT NULL,
   ts timestamptz NOT NULL,
   lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
   lon double precision NOT NULL CHECK (lon BETWEEN -180 AND 180),
@@ -47,3 +49,28 @@ CREATE TABLE positions (
   moving boolean NOT NULL,
   PRIMARY KEY (bike_id, ts)
 );
+
+CREATE FUNCTION check_position_bike_ids() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  bike_ids uuid[] := ARRAY(SELECT DISTINCT bike_id FROM new_positions);
+  -- The lock makes a concurrent deletion of the bike wait for this transaction.
+  locked_bike_ids uuid[] := ARRAY(SELECT id FROM bikes WHERE id = ANY(bike_ids) FOR KEY SHARE);
+BEGIN
+  IF cardinality(locked_bike_ids) < cardinality(bike_ids) THEN
+    RAISE foreign_key_violation USING MESSAGE = 'positions.bike_id must be the id of a row in bikes';
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER positions_inserted AFTER INSERT ON positions
+  REFERENCING NEW TABLE AS new_positions
+  FOR EACH STATEMENT EXECUTE FUNCTION check_position_bike_ids();
+
+CREATE FUNCTION delete_bike_positions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM positions WHERE bike_id = OLD.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER bike_deleted AFTER DELETE ON bikes
+  FOR EACH ROW EXECUTE FUNCTION delete_bike_positions();

@@ -18,14 +18,19 @@ export function blockIngest(server) {
   );
 }
 
-export async function waitUntilIngestIsBlocked({ pool }) {
+export async function waitUntilStatementIsBlocked({ pool }, statementPrefix) {
   async function countBlockedStatements() {
     const { rowCount } = await pool.query(
       `SELECT FROM pg_stat_activity
        WHERE datname = current_database() AND wait_event_type = 'Lock'
-         AND starts_with(query, 'INSERT INTO positions')`
+         AND starts_with(query, $1)`,
+      [statementPrefix]
     );
     return rowCount;
   }
   await expect.poll(countBlockedStatements).toBeGreaterThan(0);
+}
+
+export function waitUntilIngestIsBlocked(server) {
+  return waitUntilStatementIsBlocked(server, 'INSERT INTO positions');
 }
