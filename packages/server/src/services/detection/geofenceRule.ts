@@ -2,6 +2,7 @@ import {
   calculateDistanceM,
   type Coordinates,
   type Geofence,
+  METRES_PER_LATITUDE_DEGREE,
 } from '@spokewatch/shared';
 import type { Fix } from '../tracking/trackerReport';
 import {
@@ -17,7 +18,13 @@ export function isInsideGeofence(
   geofence: Circle,
   location: Coordinates
 ): boolean {
-  return calculateDistanceM(geofence, location) <= geofence.radiusM;
+  // A lower bound of the distance, which rules out most geofences without trigonometry.
+  const latitudeDistanceM =
+    Math.abs(location.lat - geofence.lat) * METRES_PER_LATITUDE_DEGREE;
+  return (
+    latitudeDistanceM <= geofence.radiusM &&
+    calculateDistanceM(geofence, location) <= geofence.radiusM
+  );
 }
 
 /** `location` is `fix` after drift correction. A geofence with no `lastInside` takes its value without an event. */

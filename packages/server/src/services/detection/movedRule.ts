@@ -17,6 +17,7 @@ import type { LocatedEvent } from '../tracking/sensorEvents';
 import type { Fix } from '../tracking/trackerReport';
 import { createDetectedEvent, type RuleResult } from './detectedEvent';
 import {
+  applyFixToParking,
   getParkedRadiusM,
   MAX_DRIFT_RADIUS_M,
   PARKED_RADIUS_M,
@@ -94,17 +95,14 @@ export function reduceMovedFix(
   fix: Fix,
   { latestFix, rideActivity }: MovedContext
 ): RuleResult<ParkingState> {
-  const state = {
-    ...previousState,
-    location: previousState.location ?? { lat: fix.lat, lon: fix.lon },
-    lastMotionMs: fix.moving
-      ? Math.max(previousState.lastMotionMs, fix.timestampMs)
-      : previousState.lastMotionMs,
-  };
+  const state = applyFixToParking(previousState, fix);
   if (isDuringRide(rideActivity, fix.timestampMs)) {
     // A riding fix shows that an event during a stop was the ride resuming.
-    const isMovedPending = state.isMovedPending && !isRidingFix(fix);
-    return { state: { ...state, isMovedPending }, events: [] };
+    const hasRideResumed = state.isMovedPending && isRidingFix(fix);
+    return {
+      state: hasRideResumed ? { ...state, isMovedPending: false } : state,
+      events: [],
+    };
   }
 
   const isEventConfirmed =

@@ -47,6 +47,21 @@ export function getParkedRadiusM(accuracyM: number | null): number {
   return Math.max(PARKED_RADIUS_M, accuracyM ?? 0);
 }
 
+/** Sets the first parked fix and the last motion. It runs for every fix, and listing the fields is faster than a spread. */
+export function applyFixToParking(state: ParkingState, fix: Fix): ParkingState {
+  return {
+    location: state.location ?? { lat: fix.lat, lon: fix.lon },
+    startMs: state.startMs,
+    lastMotionMs: fix.moving
+      ? Math.max(state.lastMotionMs, fix.timestampMs)
+      : state.lastMotionMs,
+    isMovedPending: state.isMovedPending,
+    hasMovedFired: state.hasMovedFired,
+    hasPreviousPeriodFired: state.hasPreviousPeriodFired,
+    lastEndedRide: state.lastEndedRide,
+  };
+}
+
 export function startParkedPeriod(
   state: ParkingState,
   { lat, lon }: Coordinates,

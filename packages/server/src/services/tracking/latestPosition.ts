@@ -16,7 +16,9 @@ export function advanceLatestFix(latestFix: Fix | null, fix: Fix): Fix {
   if (fix.timestampMs <= latestFix.timestampMs) {
     return latestFix;
   }
-  return { ...fix, batteryPct: fix.batteryPct ?? latestFix.batteryPct };
+  return fix.batteryPct === null
+    ? { ...fix, batteryPct: latestFix.batteryPct }
+    : fix;
 }
 
 function convertFixToPosition(

@@ -50,10 +50,14 @@ export async function insertPositions(
   client: pg.PoolClient,
   bikes: BikeFixes[]
 ): Promise<void> {
-  const fixes = bikes.flatMap(bike => bike.fixes);
-  const bikeNumbers = bikes.flatMap((bike, index) =>
-    bike.fixes.map(() => index + 1)
-  );
+  const fixes: Fix[] = [];
+  const bikeNumbers: number[] = [];
+  for (const [bikeIndex, bike] of bikes.entries()) {
+    for (const fix of bike.fixes) {
+      fixes.push(fix);
+      bikeNumbers.push(bikeIndex + 1);
+    }
+  }
   await client.query({
     name: 'insertPositions',
     text: `INSERT INTO positions (bike_id, ts, lat, lon, speed_kmh, moving, battery_pct, accuracy_m)

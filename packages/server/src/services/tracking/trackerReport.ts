@@ -10,10 +10,10 @@ import {
   ReportedEventSchema,
   ReportedPositionSchema,
 } from '@spokewatch/shared';
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { ApiError } from '../errors';
 import { parseInput } from '../validation';
+import { parseTimestampMs } from './timestamps';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_ITEM_AGE_MS = 400 * DAY_MS;
@@ -50,11 +50,6 @@ const ReportEnvelopeSchema = v.object({
   positions: ItemListSchema,
   events: ItemListSchema,
 });
-
-/** Returns NaN for a day that its month does not have. Date.parse would move that day into the next month. */
-function parseTimestampMs(timestamp: string): number {
-  return parseISO(timestamp).getTime();
-}
 
 function parseFix(item: unknown): Fix | null {
   const result = v.safeParse(ReportedPositionSchema, item);
