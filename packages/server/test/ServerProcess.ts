@@ -85,6 +85,10 @@ export class ServerProcess {
     );
   }
 
+  setSuspended(isSuspended: boolean): void {
+    this.child.kill(isSuspended ? 'SIGSTOP' : 'SIGCONT');
+  }
+
   /** Resolves with the exit code. */
   sendSignal(signal: 'SIGKILL' | 'SIGTERM'): Promise<number | null> {
     this.child.kill(signal);
