@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../context/AppThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/tokens';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -34,6 +35,7 @@ export function ChoiceCard({
   children,
 }: ChoiceCardProps): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
@@ -44,7 +46,9 @@ export function ChoiceCard({
     >
       <Card style={[styles.card, isSelected && { borderColor: colors.accent }]}>
         <View style={styles.header}>
-          <IconCircle icon={icon} tone={isSelected ? 'accent' : 'neutral'} />
+          {!isLargeText && (
+            <IconCircle icon={icon} tone={isSelected ? 'accent' : 'neutral'} />
+          )}
           <View style={styles.text}>
             <AppText variant="heading">{title}</AppText>
             <AppText variant="caption" color="textSecondary">

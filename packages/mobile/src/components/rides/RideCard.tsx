@@ -14,6 +14,7 @@ import {
   formatRideDuration,
   formatRideTimes,
 } from '../../helpers/rideFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/tokens';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
@@ -31,6 +32,7 @@ export const RideCard = memo(function RideCard({
   bikeName,
 }: RideCardProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const date = formatRideDate(ride);
   const subtitle = [formatRideTimes(ride), bikeName]
     .filter(Boolean)
@@ -59,7 +61,7 @@ export const RideCard = memo(function RideCard({
             <Badge icon={Timer} text={duration} />
             <Badge icon={Leaf} tone="accent" text={savedCo2} />
           </View>
-          <AppIcon icon={ChevronRight} color="outline" />
+          {!isLargeText && <AppIcon icon={ChevronRight} color="outline" />}
         </View>
       </Card>
     </Touchable>
