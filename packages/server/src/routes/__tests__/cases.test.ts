@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@spokewatch/shared';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   countResponses,
   createTestBike,
@@ -158,6 +158,7 @@ describe('the cover check', () => {
     const { owner, bike } = await createInsuredBike(server, 'theft');
     await startCheckout(owner, bike, 'comprehensive');
     const getPayment = vi.spyOn(server.paymentGateway, 'getPayment');
+    onTestFinished(() => getPayment.mockRestore());
 
     await requestCase(owner, bike).expect(201);
 

@@ -50,6 +50,7 @@ export async function insertPositions(
   client: pg.PoolClient,
   bikes: BikeFixes[]
 ): Promise<void> {
+  // A loop, because flatMap is slower for the thousands of fixes in a batch of backlogs.
   const fixes: Fix[] = [];
   const bikeNumbers: number[] = [];
   for (const [bikeIndex, bike] of bikes.entries()) {

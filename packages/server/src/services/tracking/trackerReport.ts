@@ -84,6 +84,7 @@ function parseSensorEvent(item: unknown): SensorEvent | null {
   };
 }
 
+/** Returns the valid items, oldest first. A `timestampMs` of NaN fails the range check. */
 function parseItems<Item extends { timestampMs: number }>(
   items: unknown[],
   parseItem: (item: unknown) => Item | null,
